@@ -1,0 +1,39 @@
+"""Runs the API, the worker and the fakes on temporary resources until stdin closes.
+
+Prints one JSON line with the addresses when they accept requests.
+"""
+
+import json
+import os
+import sys
+
+from dev.environment import get_api_url, get_fakes_url, get_port
+from dev.isolation import isolate_environment
+from dev.processes import start_module, wait_for_port
+
+
+def run_isolated_server() -> None:
+    # Every test client signs in from the loopback address, and many as one seeded traveller.
+    os.environ.update(HOURLY_CODES_PER_IP_ADDRESS="1000000", HOURLY_CODES_PER_EMAIL="1000000")
+    with (
+        isolate_environment(),
+        start_module("dev.fakes"),
+        start_module("dev.worker") as worker,
+        start_module("dev.api") as api,
+    ):
+        wait_for_port(get_port("FAKES_PORT"))
+        wait_for_port(get_port("API_PORT"))
+        description = {
+            "apiUrl": get_api_url(),
+            "fakesUrl": get_fakes_url(),
+            "databaseUrl": os.environ["DATABASE_URL"],
+            "mediaUrl": os.environ["MEDIA_URL"],
+            "apiPid": api.pid,
+            "workerPid": worker.pid,
+        }
+        print(json.dumps(description), flush=True)
+        sys.stdin.read()
+
+
+if __name__ == "__main__":
+    run_isolated_server()

@@ -1,0 +1,19 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waypost.database import Base
+from waypost.users.models import UserForeignKey
+
+
+class Media(Base):
+    """An uploaded photo. The row commits only after the object is stored."""
+
+    __tablename__ = "media"
+
+    owner_id: Mapped[UserForeignKey] = mapped_column(primary_key=True)
+    key: Mapped[UUID] = mapped_column(primary_key=True)
+    size_bytes: Mapped[int]
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now())

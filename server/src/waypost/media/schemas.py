@@ -1,0 +1,7 @@
+from typing import Annotated
+
+from fastapi import Query
+
+from waypost.media.storage import RenditionSize
+
+RenditionSizeQuery = Annotated[RenditionSize | None, Query(alias="maxEdgePx")]

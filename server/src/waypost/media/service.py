@@ -1,0 +1,36 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from waypost.errors import ApiError
+from waypost.media.jpeg import sanitize_photo
+from waypost.media.models import Media
+from waypost.media.storage import get_object_store, get_photo_path
+from waypost.settings import get_settings
+from waypost.users.locking import lock_user
+
+
+def find_stored_keys(session: Session, owner_id: UUID, keys: set[UUID]) -> set[UUID]:
+    """Returns the subset of `keys` that `owner_id` has uploaded."""
+    query = select(Media.key).where(Media.owner_id == owner_id, Media.key.in_(keys))
+    return set(session.scalars(query))
+
+
+def store_photo(session: Session, owner_id: UUID, key: UUID, data: bytes) -> None:
+    """Stores `data` under `key`. A key is written once; a repeated upload changes nothing."""
+    photo = sanitize_photo(data)
+    lock_user(session, owner_id)
+    if find_stored_keys(session, owner_id, {key}):
+        return
+    _enforce_quota(session, owner_id, len(photo))
+    get_object_store().put(get_photo_path(owner_id, key), photo)
+    session.add(Media(owner_id=owner_id, key=key, size_bytes=len(photo)))
+
+
+def _enforce_quota(session: Session, owner_id: UUID, added_bytes: int) -> None:
+    used_bytes = session.scalar(select(func.sum(Media.size_bytes)).filter_by(owner_id=owner_id))
+    quota_bytes = get_settings().media_quota_bytes
+    if (used_bytes or 0) + added_bytes > quota_bytes:
+        message = f"stored media would exceed MEDIA_QUOTA_BYTES {quota_bytes}"
+        raise ApiError(413, "media_quota_exceeded", message)

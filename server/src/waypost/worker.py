@@ -1,0 +1,23 @@
+"""The job worker: `python -m waypost.worker`."""
+
+from procrastinate import PsycopgConnector
+
+from waypost.domains import import_domain_modules
+from waypost.jobs import job_queue
+from waypost.logs import configure_logging
+from waypost.settings import get_settings, validate_settings
+
+JOB_CONCURRENCY = 4
+
+
+def run_worker() -> None:
+    configure_logging()
+    import_domain_modules("models")
+    import_domain_modules("tasks")
+    validate_settings()
+    with job_queue.replace_connector(PsycopgConnector(conninfo=get_settings().database_url)):
+        job_queue.run_worker(concurrency=JOB_CONCURRENCY, delete_jobs="successful")
+
+
+if __name__ == "__main__":
+    run_worker()
