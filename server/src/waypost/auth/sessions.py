@@ -2,7 +2,7 @@ import hashlib
 import secrets
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from waypost.auth.models import UserSession
@@ -38,7 +38,9 @@ def authenticate_token(session: Session, token: str) -> User | None:
         return None
     user, user_session = row
     if user_session.last_used_at < now - SESSION_RENEWAL_INTERVAL:
-        user_session.last_used_at = now
+        # Unlike a flush, this statement tolerates a row that a concurrent logout has deleted.
+        renewal = update(UserSession).filter_by(token_hash=user_session.token_hash)
+        session.execute(renewal.values(last_used_at=now))
         # Releases the row lock before the route locks the user.
         session.commit()
     return user

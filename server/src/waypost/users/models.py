@@ -32,6 +32,10 @@ class User(Base):
             return None
         return f"/users/{self.handle}/avatar?version={self.avatar_media_key.hex[:8]}"
 
+    @property
+    def has_home_area(self) -> bool:
+        return self.home_lat is not None
+
     def increment_revision(self) -> int:
         """Returns the next revision. The caller holds the row lock from `lock_user`."""
         self.revision += 1

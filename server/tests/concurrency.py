@@ -1,0 +1,14 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
+
+
+def map_concurrently(function, arguments):
+    """Calls `function` with each argument, in threads that start together."""
+    barrier = Barrier(len(arguments))
+
+    def call_after_barrier(argument):
+        barrier.wait()
+        return function(argument)
+
+    with ThreadPoolExecutor(len(arguments)) as executor:
+        return list(executor.map(call_after_barrier, arguments))
