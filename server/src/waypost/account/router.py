@@ -1,0 +1,28 @@
+from fastapi import APIRouter
+from fastapi.responses import StreamingResponse
+
+from waypost.account.deletion import delete_user
+from waypost.account.export import build_export
+from waypost.auth.dependencies import CurrentUser, LockedUser
+from waypost.database import DatabaseSession
+
+router = APIRouter(tags=["account"])
+
+
+class ZipResponse(StreamingResponse):
+    media_type = "application/zip"
+
+
+@router.get("/me/export", response_class=ZipResponse)
+def export_account(user: CurrentUser, session: DatabaseSession) -> ZipResponse:
+    archive = build_export(session, user)
+    headers = {
+        "Content-Length": str(archive.size_bytes),
+        "Content-Disposition": 'attachment; filename="waypost-export.zip"',
+    }
+    return ZipResponse(archive.stream_chunks(), headers=headers)
+
+
+@router.delete("/me", status_code=204)
+def delete_account(user: LockedUser, session: DatabaseSession) -> None:
+    delete_user(session, user)

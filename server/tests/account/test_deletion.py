@@ -1,0 +1,84 @@
+import pytest
+from sqlalchemy import inspect, text
+
+from tests.auth.authenticator import SoftwareAuthenticator
+from tests.builders import LISBON
+from waypost.database import get_engine, open_transaction
+from waypost.worker import run_worker
+
+
+def dump_tables():
+    """Returns the rows, as text, of every table of the database, the job queue's included."""
+    with open_transaction() as session:
+        return {
+            name: session.scalars(text(f"SELECT record::text FROM {name} record")).all()
+            for name in inspect(get_engine()).get_table_names()
+        }
+
+
+def find_tables_containing(values):
+    return {
+        name
+        for name, rows in dump_tables().items()
+        if any(value in row for row in rows for value in values)
+    }
+
+
+@pytest.fixture
+def owner_identifiers(owner, reader):
+    """Gives the owner a record of every kind, and returns the values that identify them."""
+    owner.patch("/me", json={"avatarMediaKey": owner.upload_photo(), "homeArea": LISBON})
+    owner.post("/auth/email/request", json={"email": owner.email}).raise_for_status()
+    method = SoftwareAuthenticator().register_at(owner, "/me/sign-in-methods/passkey").json()
+    trip = owner.create_trip(visibility="public")
+    spot = owner.create_spot(trip, **LISBON)
+    owner.get(f"/media/{spot['originalMediaKey']}?maxEdgePx=480").raise_for_status()
+    owner.delete(f"/spots/{owner.create_spot(trip)['id']}").raise_for_status()
+    record_ids = [record["id"] for record in (owner.user, method, trip, spot)]
+    return [*record_ids, owner.email, owner.user["handle"], owner.user["displayName"]]
+
+
+def test_no_table_holds_data_of_deleted_user(owner, owner_identifiers):
+    owner.delete("/me").raise_for_status()
+    run_worker(wait=False)
+
+    assert find_tables_containing(owner_identifiers) == set()
+
+
+def test_no_stored_file_of_deleted_user_remains(owner, owner_identifiers, media_directory):
+    owner.delete("/me").raise_for_status()
+    run_worker(wait=False)
+
+    assert not (media_directory / owner.user["id"]).exists()
+
+
+def test_pending_sign_in_code_is_deleted(owner):
+    owner.post("/auth/email/request", json={"email": owner.email}).raise_for_status()
+
+    owner.delete("/me")
+
+    assert dump_tables()["email_codes"] == []
+
+
+def test_sessions_end_before_worker_runs(owner):
+    owner.delete("/me")
+
+    assert owner.get("/me").status_code == 401
+
+
+def test_shared_trip_closes_before_worker_runs(client, owner):
+    path = f"/shared-trips/{owner.create_trip(visibility='public')['shareSlug']}"
+    client.get(path).raise_for_status()
+
+    owner.delete("/me")
+
+    assert client.get(path).status_code == 404
+
+
+def test_photos_of_other_users_remain(owner, reader):
+    key = reader.upload_photo()
+
+    owner.delete("/me")
+    run_worker(wait=False)
+
+    assert reader.get(f"/media/{key}").status_code == 200
