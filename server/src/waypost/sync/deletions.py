@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from waypost.errors import ApiError, NotFoundError
+from waypost.explore.listing_updates import refresh_listing
 from waypost.sync.models import RecordType, Tombstone
 from waypost.trips.models import Spot, Trip
 from waypost.users.models import User
@@ -41,6 +42,7 @@ def delete_spot(session: Session, owner: User, spot_id: UUID) -> None:
         if spot.owner_id != owner.id:
             raise NotFoundError("spot")
         session.delete(spot)
+        refresh_listing(session, session.get_one(Trip, spot.trip_id))
     _add_tombstones(session, owner, "spot", {spot_id})
 
 

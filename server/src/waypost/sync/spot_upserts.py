@@ -1,9 +1,10 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from waypost.explore.listing_updates import refresh_listing
 from waypost.geocoding.schemas import PlaceNames
 from waypost.geocoding.service import geocode_position
 from waypost.media.service import find_stored_keys
@@ -27,6 +28,7 @@ class _BatchState:
     spots_by_id: dict[UUID, Spot]
     deleted_ids: set[UUID]
     stored_media_keys: set[UUID]
+    changed_groups: set[str] = field(default_factory=set)
 
 
 def upsert_spots(
@@ -45,6 +47,9 @@ def upsert_spots(
             spot = _merge_spot(state, owner, incoming)
             session.add(spot)
             output.spots.append(SpotOutput.model_validate(spot))
+    # A listing depends on every group but description.
+    if state.changed_groups - {"description"}:
+        refresh_listing(session, state.trip)
     return output
 
 
@@ -90,6 +95,7 @@ def _merge_spot(state: _BatchState, owner: User, incoming: SpotInput) -> Spot:
     if winning_groups:
         apply_groups(spot, incoming, winning_groups)
         spot.revision = owner.increment_revision()
+        state.changed_groups.update(winning_groups)
     if "location" in winning_groups:
         _update_place_names(spot)
     return spot

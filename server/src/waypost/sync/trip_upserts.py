@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from waypost.errors import ApiError, NotFoundError
+from waypost.explore.listing_updates import refresh_listing
 from waypost.sync.deletions import reject_deleted_trip
 from waypost.sync.merging import MAX_CLOCK_SKEW, apply_groups, find_winning_groups, has_clock_skew
 from waypost.trips.models import Trip
@@ -25,4 +26,7 @@ def upsert_trip(session: Session, owner: User, trip_id: UUID, incoming: TripInpu
         trip.revision = owner.increment_revision()
         session.add(trip)
         session.flush()
+    # A listing depends on every group but details.
+    if winning_groups.keys() - {"details"}:
+        refresh_listing(session, trip)
     return trip

@@ -1,0 +1,76 @@
+"""Reads listings as trip cards."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from waypost.explore.models import SavedTrip, TripListing, TripSearchTerm
+from waypost.explore.schemas import CardCountry, CardPhoto, TripCard
+from waypost.geocoding.countries import get_country_name
+from waypost.trips.access import IS_SHARED
+from waypost.trips.links import build_photo_url
+from waypost.trips.models import Trip
+from waypost.users.models import User
+from waypost.users.schemas import AuthorOutput
+
+# Each trip in Explore has exactly one empty term.
+_NEWEST_TRIP_IDS = (
+    select(TripSearchTerm.trip_id)
+    .where(TripSearchTerm.term == "")
+    .order_by(TripSearchTerm.published_at.desc(), TripSearchTerm.trip_id.desc())
+)
+
+
+def list_recent_trips(session: Session, limit: int) -> list[TripCard]:
+    """Returns the newest `limit` trips in Explore."""
+    return load_trip_cards(session, list(session.scalars(_NEWEST_TRIP_IDS.limit(limit))))
+
+
+def list_trips_of_author(session: Session, author_id: UUID) -> list[TripCard]:
+    """Returns every trip of `author_id` that is in Explore, newest first."""
+    query = _NEWEST_TRIP_IDS.join(Trip).where(Trip.owner_id == author_id)
+    return load_trip_cards(session, list(session.scalars(query)))
+
+
+def load_trip_cards(
+    session: Session, trip_ids: list[UUID], viewer_id: UUID | None = None
+) -> list[TripCard]:
+    """Returns the cards of `trip_ids` in order: of public trips, and of saved unlisted ones."""
+    is_saved = select(SavedTrip).filter_by(user_id=viewer_id, trip_id=Trip.id).exists()
+    rows = session.execute(
+        select(Trip, TripListing, User, is_saved)
+        .join_from(Trip, TripListing)
+        .join_from(Trip, User)
+        .where(Trip.id.in_(trip_ids), IS_SHARED, (Trip.visibility == "public") | is_saved)
+    )
+    cards_by_trip_id = {row.Trip.id: _build_card(*row) for row in rows}
+    return [cards_by_trip_id[trip_id] for trip_id in trip_ids if trip_id in cards_by_trip_id]
+
+
+def _build_card(trip: Trip, listing: TripListing, author: User, is_saved: bool) -> TripCard:
+    return TripCard(
+        share_slug=trip.share_slug,
+        title=trip.title,
+        summary=trip.summary,
+        author=AuthorOutput.model_validate(author),
+        start_date=listing.start_date,
+        end_date=listing.end_date,
+        day_count=listing.day_count,
+        spot_count=listing.spot_count,
+        city_count=listing.city_count,
+        places=listing.places,
+        countries=[
+            CardCountry(code=code, name=get_country_name(code)) for code in listing.country_codes
+        ],
+        photos=[
+            CardPhoto(
+                url=build_photo_url(trip.share_slug, UUID(photo["media_key"])),
+                width=photo["width"],
+                height=photo["height"],
+            )
+            for photo in listing.photos
+        ],
+        save_count=trip.save_count,
+        is_saved=is_saved,
+    )
