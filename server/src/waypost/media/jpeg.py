@@ -9,7 +9,10 @@ from waypost.errors import ApiError
 
 MAX_PHOTO_EDGE_PX = 2048
 JPEG_QUALITY = 80
+# Decoding time grows with each scan. Progressive encoders write about 10.
+MAX_SCAN_COUNT = 100
 
+_TRANSPOSED_ORIENTATIONS = range(2, 9)
 _START_OF_IMAGE = b"\xff\xd8"
 _END_OF_IMAGE = b"\xff\xd9"
 _START_OF_SCAN = b"\xff\xda"
@@ -19,31 +22,52 @@ _MARKER = re.compile(rb"\xff[^\x00\xd0-\xd7\xff]")
 _METADATA_SEGMENT = re.compile(rb"\xff(?!\xe2..ICC_PROFILE|\xee..Adobe)[\xe0-\xef\xfe]", re.DOTALL)
 
 
+class PhotoTooLargeError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(422, "photo_too_large", f"longest edge exceeds {MAX_PHOTO_EDGE_PX} px")
+
+
 def sanitize_photo(data: bytes) -> bytes:
     """Returns `data` upright and without metadata. Raises a 422 error unless it decodes in full."""
     try:
-        image = JpegImagePlugin.JpegImageFile(BytesIO(data))
-        if max(image.size) > MAX_PHOTO_EDGE_PX:
-            message = f"longest edge {max(image.size)} px exceeds {MAX_PHOTO_EDGE_PX} px"
-            raise ApiError(422, "photo_too_large", message)
-        image.load()
-        if image.getexif().get(ExifTags.Base.Orientation, 1) != 1:
-            data = encode_jpeg(ImageOps.exif_transpose(image))
-        return _strip_metadata(data)
-    except (OSError, SyntaxError, ValueError) as error:
+        exif = JpegImagePlugin.JpegImageFile(BytesIO(data)).getexif()
+        photo = _strip_metadata(data)
+        image = _decode_within_limits(photo)
+        orientation = exif.get(ExifTags.Base.Orientation)
+        if orientation not in _TRANSPOSED_ORIENTATIONS:
+            return photo
+        # exif_transpose serialises every tag and fails on a corrupt one, so it gets only this tag.
+        image.getexif()[ExifTags.Base.Orientation] = orientation
+        return encode_jpeg(ImageOps.exif_transpose(image))
+    except Image.DecompressionBombError as error:
+        raise PhotoTooLargeError from error
+    except (OSError, SyntaxError, ValueError, IndexError) as error:
         raise ApiError(422, "invalid_photo", "body is not a complete JPEG") from error
 
 
 def resize_photo(data: bytes, max_edge_px: int) -> bytes:
     image = Image.open(BytesIO(data))
-    image.thumbnail((max_edge_px, max_edge_px), reducing_gap=1.0)
-    return encode_jpeg(image)
+    # Image.thumbnail would round the short edge of a very thin photo to 0.
+    scale = min(1, max_edge_px / max(image.size))
+    width, height = (max(1, round(edge_px * scale)) for edge_px in image.size)
+    image.draft(None, (width, height))
+    return encode_jpeg(image.resize((width, height)))
 
 
 def encode_jpeg(image: Image.Image) -> bytes:
     output = BytesIO()
     image.save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=image.info.get("icc_profile"))
     return output.getvalue()
+
+
+def _decode_within_limits(photo: bytes) -> Image.Image:
+    image = JpegImagePlugin.JpegImageFile(BytesIO(photo))
+    if max(image.size) > MAX_PHOTO_EDGE_PX:
+        raise PhotoTooLargeError
+    if photo.count(_START_OF_SCAN) > MAX_SCAN_COUNT:
+        raise ApiError(422, "invalid_photo", f"JPEG has over {MAX_SCAN_COUNT} scans")
+    image.load()
+    return image
 
 
 def _strip_metadata(data: bytes) -> bytes:

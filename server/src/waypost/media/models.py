@@ -17,3 +17,6 @@ class Media(Base):
     key: Mapped[UUID] = mapped_column(primary_key=True)
     size_bytes: Mapped[int]
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    # The time of the last upload, or of the last removal of a reference. Database triggers on
+    # `spots` and `users` record removals, because cascading deletions bypass the ORM.
+    last_used_at: Mapped[datetime] = mapped_column(server_default=func.now())

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 from waypost.errors import ApiError
 from waypost.media.jpeg import sanitize_photo
 from waypost.media.models import Media
-from waypost.media.storage import get_object_store, get_photo_path
+from waypost.media.storage import get_photo_path, write_object
 from waypost.settings import get_settings
 from waypost.users.locking import lock_user
 
@@ -18,13 +18,14 @@ def find_stored_keys(session: Session, owner_id: UUID, keys: set[UUID]) -> set[U
 
 
 def store_photo(session: Session, owner_id: UUID, key: UUID, data: bytes) -> None:
-    """Stores `data` under `key`. A key is written once; a repeated upload changes nothing."""
+    """Stores `data` under `key`. A key is written once; a repeat only postpones its purge."""
     photo = sanitize_photo(data)
     lock_user(session, owner_id)
-    if find_stored_keys(session, owner_id, {key}):
+    if stored := session.get(Media, (owner_id, key)):
+        stored.last_used_at = func.now()
         return
     _enforce_quota(session, owner_id, len(photo))
-    get_object_store().put(get_photo_path(owner_id, key), photo)
+    write_object(get_photo_path(owner_id, key), photo)
     session.add(Media(owner_id=owner_id, key=key, size_bytes=len(photo)))
 
 
