@@ -2,6 +2,7 @@ from alembic import context
 
 from waypost.database import Base, get_engine
 from waypost.domains import import_domain_modules
+from waypost.settings import validate_settings
 
 
 def is_application_object(name: str | None, object_type: str, _parent_names: object) -> bool:
@@ -10,6 +11,7 @@ def is_application_object(name: str | None, object_type: str, _parent_names: obj
 
 
 import_domain_modules("models")
+validate_settings()
 
 with get_engine().connect() as connection:
     context.configure(

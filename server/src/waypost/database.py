@@ -11,6 +11,7 @@ from sqlalchemy.orm import DeclarativeBase, Session
 from waypost.settings import get_settings
 
 POOL_SIZE = 10
+CONNECT_TIMEOUT_SECONDS = 10
 
 
 class Base(DeclarativeBase):
@@ -28,8 +29,14 @@ class Base(DeclarativeBase):
 @cache
 def get_engine() -> Engine:
     url = make_url(get_settings().database_url).set(drivername="postgresql+psycopg")
-    # Statement parameters hold addresses and must not reach the log through an exception.
-    return create_engine(url, pool_size=POOL_SIZE, pool_pre_ping=True, hide_parameters=True)
+    return create_engine(
+        url,
+        pool_size=POOL_SIZE,
+        pool_pre_ping=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        # Statement parameters hold addresses and must not reach the log through an exception.
+        hide_parameters=True,
+    )
 
 
 @contextmanager

@@ -60,3 +60,9 @@ def register_error_handlers(app: FastAPI) -> None:
         }
         message = "; ".join(f"{name}: {reason}" for name, reason in fields.items())
         return ApiError(422, "validation_failed", message, fields).build_response()
+
+    # After this response, Uvicorn logs the traceback and closes the connection.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        headers = {"Connection": "close"}
+        return ApiError(500, "internal_error", "unexpected error", headers=headers).build_response()

@@ -71,17 +71,26 @@ class RequestLogMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
         started_at = time.perf_counter()
+        # The response to an unhandled exception is sent outside this middleware.
+        status_code = 500
 
-        async def send_with_log(message: Message) -> None:
+        async def send_and_record_status(message: Message) -> None:
+            nonlocal status_code
             if message["type"] == "http.response.start":
-                logger.info(
-                    "method=%s route=%s status=%d duration_ms=%.1f",
-                    scope["method"],
-                    getattr(scope.get("route"), "path", "unmatched"),
-                    message["status"],
-                    (time.perf_counter() - started_at) * 1000,
-                )
+                status_code = message["status"]
             await send(message)
 
-        await self.app(scope, receive, send_with_log)
+        try:
+            await self.app(scope, receive, send_and_record_status)
+        finally:
+            logger.info(
+                "method=%s route=%s status=%d duration_ms=%.1f",
+                scope["method"],
+                getattr(scope.get("route"), "path", "unmatched"),
+                status_code,
+                (time.perf_counter() - started_at) * 1000,
+            )

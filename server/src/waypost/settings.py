@@ -29,7 +29,7 @@ class EnvironmentSettings(BaseSettings):
 class Settings(EnvironmentSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://")
     public_base_url: HttpUrl
-    media_url: str = Field(pattern=r"^(file|s3)://")
+    media_url: str = Field(pattern=r"^(file:///|s3://).")
     smtp_url: SmtpUrl
     mail_sender: EmailStr
     support_email: EmailStr
