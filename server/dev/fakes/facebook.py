@@ -67,6 +67,8 @@ def debug_token(input_token: str, access_token: str) -> JSONResponse:
     if grant is None:
         error = {"code": 190, "message": "Invalid OAuth access token."}
         return JSONResponse({"data": {"is_valid": False, "scopes": [], "error": error}})
+    if grant.app_id != get_auth_settings().facebook_app_id:
+        return _build_error(100, "The App_id in the input_token did not match the Viewing App")
     metadata = {
         "app_id": grant.app_id,
         "type": "USER",

@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import jwt
 import pytest
 from cryptography.hazmat.primitives.asymmetric import rsa
@@ -55,6 +57,16 @@ def test_matching_email_address_does_not_merge_accounts(sign_in, owner):
 
 def test_token_of_another_app_is_refused(sign_in):
     assert sign_in(appId="2000000000000002").json()["code"] == "facebook_token_invalid"
+
+
+def test_valid_token_metadata_with_another_app_id_is_refused(client, monkeypatch):
+    metadata = {"is_valid": True, "type": "USER", "user_id": "1", "app_id": "2000000000000002"}
+    fetch_graph_node = Mock(return_value={"data": metadata})
+    monkeypatch.setattr("waypost.auth.facebook._fetch_graph_node", fetch_graph_node)
+
+    response = client.post("/auth/facebook", json={"accessToken": "token"})
+
+    assert response.json()["code"] == "facebook_token_invalid"
 
 
 def test_expired_token_is_refused(sign_in):
