@@ -3,6 +3,7 @@ from sqlalchemy import inspect, text
 
 from tests.auth.authenticator import SoftwareAuthenticator
 from tests.builders import LISBON
+from tests.concurrency import map_concurrently
 from waypost.database import get_engine, open_transaction
 from waypost.worker import run_worker
 
@@ -22,6 +23,13 @@ def find_tables_containing(values):
         for name, rows in dump_tables().items()
         if any(value in row for row in rows for value in values)
     }
+
+
+def save_new_trip(traveller, author):
+    trip = author.create_trip(visibility="public")
+    author.create_spot(trip, **LISBON)
+    traveller.put(f"/saved-trips/{trip['shareSlug']}").raise_for_status()
+    return trip
 
 
 @pytest.fixture
@@ -82,3 +90,29 @@ def test_photos_of_other_users_remain(owner, reader):
     run_worker(wait=False)
 
     assert reader.get(f"/media/{key}").status_code == 200
+
+
+def test_save_counts_of_other_users_trips_decrease(owner, reader):
+    save_new_trip(owner, author=reader)
+    cursor = reader.pull_changes()["cursor"]
+
+    owner.delete("/me")
+
+    assert reader.pull_changes(cursor)["trips"][0]["saveCount"] == 0
+
+
+def test_trips_leave_saved_lists_of_other_users(owner, reader):
+    save_new_trip(reader, author=owner)
+
+    owner.delete("/me")
+
+    assert reader.get("/saved-trips").json()["items"] == []
+
+
+def test_users_with_mutual_saves_are_deleted_concurrently(owner, reader):
+    save_new_trip(owner, author=reader)
+    save_new_trip(reader, author=owner)
+
+    responses = map_concurrently(lambda traveller: traveller.delete("/me"), [owner, reader])
+
+    assert [response.status_code for response in responses] == [204, 204]

@@ -3,7 +3,7 @@ from fastapi.responses import StreamingResponse
 
 from waypost.account.deletion import delete_user
 from waypost.account.export import build_export
-from waypost.auth.dependencies import CurrentUser, LockedUser
+from waypost.auth.dependencies import CurrentUser
 from waypost.database import DatabaseSession
 
 router = APIRouter(tags=["account"])
@@ -24,5 +24,5 @@ def export_account(user: CurrentUser, session: DatabaseSession) -> ZipResponse:
 
 
 @router.delete("/me", status_code=204)
-def delete_account(user: LockedUser, session: DatabaseSession) -> None:
-    delete_user(session, user)
+def delete_account(user: CurrentUser, session: DatabaseSession) -> None:
+    delete_user(session, user.id)
