@@ -122,10 +122,18 @@ def test_address_box_holds_the_longest_address():
     assert lines[-2:] == ["BS1 4ST", "United Kingdom"]
 
 
-def test_arabic_falls_back_to_noto():
-    fonts = render_pages(message="تحياتي من القاهرة")[1]["/Resources"]["/Font"].values()
+@pytest.mark.parametrize(
+    ("message", "expected_font"),
+    [
+        ("تحياتي من القاهرة", "NotoNaskhArabic"),
+        ("བོད", "NotoSerifTibetan"),
+        ("葛\U000e0100", "NotoSansCJK"),
+    ],
+)
+def test_other_scripts_fall_back_to_noto(message, expected_font):
+    fonts = render_pages(message=message)[1]["/Resources"]["/Font"].values()
 
-    assert any("NotoNaskhArabic" in font.get_object()["/BaseFont"] for font in fonts)
+    assert any(expected_font in font.get_object()["/BaseFont"] for font in fonts)
 
 
 def test_emoji_is_printed():

@@ -12,15 +12,17 @@ from fontTools.ttLib import TTFont
 
 PRINT_FONT_DIRECTORY = Path(__file__).parent / "print_fonts"
 
-# Tried in this order, before the Noto Sans families of the other scripts.
+# Tried in this order, before the Noto families of the other scripts.
 _FIRST_FALLBACK_FAMILIES = (
     "Noto Color Emoji",
     "Noto Sans",
     "Noto Naskh Arabic",
     "Noto Sans CJK JP",
 )
-# Line feeds, joiners, directional marks and variation selectors need no glyph.
-_INVISIBLE_CHARACTER = re.compile("[\n\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f]")
+# Joiners, directional marks and variation selectors need no glyph.
+_INVISIBLE_CHARACTER = re.compile(
+    "[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\U000e0100-\U000e01ef]"
+)
 # Some fonts map control and private-use characters, but not to what the sender saw.
 _UNPRINTABLE_CATEGORIES = ("Cc", "Co")
 
@@ -48,7 +50,7 @@ def list_required_families(text: str, family: str) -> list[str]:
 def _list_clusters(text: str) -> list[str]:
     """Returns each distinct character with its combining marks, which one font must provide."""
     clusters: list[str] = []
-    for character in _INVISIBLE_CHARACTER.sub("", text):
+    for character in _INVISIBLE_CHARACTER.sub("", text.replace("\n", " ")):
         if clusters and unicodedata.category(character).startswith("M"):
             clusters[-1] += character
         else:
@@ -69,8 +71,8 @@ def _find_family(cluster: str, preferred_family: str) -> str | None:
 def _list_fallback_families() -> list[str]:
     installed = load_fonts().families()
     first = [family for family in _FIRST_FALLBACK_FAMILIES if family in installed]
-    # The ten CJK families are large, and all have the same characters.
-    others = [name for name in installed if name.startswith("Noto Sans ") and "CJK" not in name]
+    # The CJK families are large, and all have the same characters.
+    others = [name for name in installed if re.match("Noto (Sans|Serif) (?!.*CJK)", name)]
     return first + others
 
 
