@@ -40,6 +40,8 @@ def send_postcard(postcard_id: str) -> None:
     except TypstError:
         # The diagnostic is not logged because it can quote the address.
         logger.error("postcard_id=%s raised TypstError", postcard_id)
+        if postcard.is_send_attempted:
+            raise RuntimeError("rendering failed for an order that the partner may have") from None
         _record_render_failure(postcard.id)
         return
     if _record_send_attempt(postcard.id):
