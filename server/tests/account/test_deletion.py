@@ -4,7 +4,8 @@ from sqlalchemy import inspect, text
 from tests.auth.authenticator import SoftwareAuthenticator
 from tests.builders import LISBON
 from tests.concurrency import map_concurrently
-from waypost.database import get_engine, open_transaction
+from tests.postcards.orders import GB_ADDRESS, create_postcard, post_event
+from waypost.database import Base, get_engine, open_transaction
 from waypost.worker import run_worker
 
 
@@ -32,18 +33,36 @@ def save_new_trip(traveller, author):
     return trip
 
 
+def report_trip_and_block_author(traveller, trip, author):
+    report = {"shareSlug": trip["shareSlug"], "reason": "spam"}
+    traveller.post("/reports", json=report).raise_for_status()
+    traveller.put(f"/blocks/{author.user['id']}").raise_for_status()
+
+
 @pytest.fixture
-def owner_identifiers(owner, reader):
+def owner_identifiers(client, owner, reader):
     """Gives the owner a record of every kind, and returns the values that identify them."""
     owner.patch("/me", json={"avatarMediaKey": owner.upload_photo(), "homeArea": LISBON})
-    owner.post("/auth/email/request", json={"email": owner.email}).raise_for_status()
+    owner.put("/push-tokens", json={"token": "installation", "platform": "ios"})
     method = SoftwareAuthenticator().register_at(owner, "/me/sign-in-methods/passkey").json()
-    trip = owner.create_trip(visibility="public")
+    trip = save_new_trip(reader, author=owner)
+    report_trip_and_block_author(reader, trip, author=owner)
+    report_trip_and_block_author(owner, save_new_trip(owner, author=reader), author=reader)
     spot = owner.create_spot(trip, **LISBON)
     owner.get(f"/media/{spot['originalMediaKey']}?maxEdgePx=480").raise_for_status()
-    owner.delete(f"/spots/{owner.create_spot(trip)['id']}").raise_for_status()
-    record_ids = [record["id"] for record in (owner.user, method, trip, spot)]
-    return [*record_ids, owner.email, owner.user["handle"], owner.user["displayName"]]
+    owner.delete(f"/spots/{owner.create_spot(trip)['id']}")
+    queued_postcard, mailed_postcard = create_postcard(owner, spot), create_postcard(owner, spot)
+    post_event(client, mailed_postcard, "mailed")
+    records = [owner.user, method, trip, spot, queued_postcard, mailed_postcard]
+    names = [owner.user["handle"], owner.user["displayName"], GB_ADDRESS["recipientName"]]
+    return [*(record["id"] for record in records), *names, owner.email]
+
+
+def test_fixture_populates_every_table_with_foreign_key(owner_identifiers):
+    populated_names = {name for name, rows in dump_tables().items() if rows}
+
+    expected_names = {table.name for table in Base.metadata.sorted_tables if table.foreign_keys}
+    assert expected_names <= populated_names
 
 
 def test_no_table_holds_data_of_deleted_user(owner, owner_identifiers):
