@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from waypost.explore.models import SavedTrip, TripListing, TripSearchTerm
@@ -19,6 +19,15 @@ _NEWEST_TRIP_IDS = (
     select(TripSearchTerm.trip_id)
     .where(TripSearchTerm.term == "")
     .order_by(TripSearchTerm.published_at.desc(), TripSearchTerm.trip_id.desc())
+)
+_IS_SAVED = exists().where(
+    SavedTrip.user_id == bindparam("viewer_id"), SavedTrip.trip_id == Trip.id
+)
+_CARD_QUERY = (
+    select(Trip, TripListing, User, _IS_SAVED)
+    .join_from(Trip, TripListing)
+    .join_from(Trip, User)
+    .where(Trip.id.in_(bindparam("trip_ids")), IS_SHARED, (Trip.visibility == "public") | _IS_SAVED)
 )
 
 
@@ -37,13 +46,7 @@ def load_trip_cards(
     session: Session, trip_ids: list[UUID], viewer_id: UUID | None = None
 ) -> list[TripCard]:
     """Returns the cards of `trip_ids` in order: of public trips, and of saved unlisted ones."""
-    is_saved = select(SavedTrip).filter_by(user_id=viewer_id, trip_id=Trip.id).exists()
-    rows = session.execute(
-        select(Trip, TripListing, User, is_saved)
-        .join_from(Trip, TripListing)
-        .join_from(Trip, User)
-        .where(Trip.id.in_(trip_ids), IS_SHARED, (Trip.visibility == "public") | is_saved)
-    )
+    rows = session.execute(_CARD_QUERY, {"trip_ids": trip_ids, "viewer_id": viewer_id})
     cards_by_trip_id = {row.Trip.id: _build_card(*row) for row in rows}
     return [cards_by_trip_id[trip_id] for trip_id in trip_ids if trip_id in cards_by_trip_id]
 

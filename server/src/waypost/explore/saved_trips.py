@@ -11,7 +11,7 @@ from waypost.explore.cursors import PAGE_SIZE, SavedTripCursor
 from waypost.explore.listings import load_trip_cards
 from waypost.explore.models import SavedTrip, TripListing, TripSearchTerm
 from waypost.explore.schemas import SaveState, TripCard
-from waypost.moderation.blocks import select_blocked_ids
+from waypost.moderation.blocks import build_block_condition
 from waypost.schemas import Page, normalize_timestamp
 from waypost.trips.access import IS_SHARED, get_own_trip, get_shared_trip
 from waypost.trips.models import Trip, generate_share_slug
@@ -26,7 +26,7 @@ def list_saved_trips(session: Session, user_id: UUID, cursor: str | None) -> Pag
         .where(
             SavedTrip.user_id == user_id,
             IS_SHARED,
-            Trip.owner_id.not_in(select_blocked_ids(user_id)),
+            ~build_block_condition(user_id, Trip.owner_id),
         )
         .order_by(SavedTrip.saved_at.desc(), SavedTrip.trip_id.desc())
         .limit(PAGE_SIZE + 1)

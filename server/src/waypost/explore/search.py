@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select, text, tuple_
+from sqlalchemy import ColumnElement, and_, exists, select, text, tuple_
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from waypost.errors import NotFoundError
@@ -14,7 +14,7 @@ from waypost.explore.listings import load_trip_cards
 from waypost.explore.models import TripListing, TripSearchTerm
 from waypost.explore.schemas import AuthorTripsPage, ExploreSort, TripCard
 from waypost.explore.search_terms import normalize_search_text
-from waypost.moderation.blocks import select_blocked_ids
+from waypost.moderation.blocks import build_block_condition
 from waypost.moderation.models import Block
 from waypost.schemas import Page
 from waypost.trips.models import Trip
@@ -67,7 +67,7 @@ def _load_page(
     query = (
         select(*columns)
         .distinct()
-        .where(condition, TripSearchTerm.owner_id.not_in(select_blocked_ids(viewer_id)))
+        .where(condition, ~build_block_condition(viewer_id, TripSearchTerm.owner_id))
         .order_by(*(column.desc() for column in columns))
         .limit(PAGE_SIZE + 1)
     )
@@ -93,7 +93,8 @@ def _build_keyset_condition(sort: ExploreSort, position: SearchCursor) -> Column
     if sort == "newest":
         return is_after_position
     # A trip that has lost a save may have moved from an earlier page to a later one.
-    unsaved_ids = select(TripListing.trip_id).where(
-        TripListing.last_unsaved_at > position.first_page_at
+    was_unsaved = exists().where(
+        TripListing.trip_id == TripSearchTerm.trip_id,
+        TripListing.last_unsaved_at > position.first_page_at,
     )
-    return is_after_position & TripSearchTerm.trip_id.not_in(unsaved_ids)
+    return is_after_position & ~was_unsaved

@@ -1,17 +1,17 @@
 from uuid import UUID
 
-from sqlalchemy import Select, delete, select
+from sqlalchemy import Exists, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from waypost.errors import ApiError, NotFoundError
 from waypost.moderation.models import Block
 from waypost.users.models import User
 
 
-def select_blocked_ids(user_id: UUID) -> Select[UUID]:
-    """Returns a subquery for the ids of the users that `user_id` has blocked."""
-    return select(Block.blocked_user_id).where(Block.user_id == user_id)
+def build_block_condition(user_id: UUID, owner_id_column: InstrumentedAttribute[UUID]) -> Exists:
+    """Returns the SQL condition that `user_id` has blocked the user in `owner_id_column`."""
+    return exists().where(Block.user_id == user_id, Block.blocked_user_id == owner_id_column)
 
 
 def list_blocked_users(session: Session, user_id: UUID) -> list[User]:
