@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 
 from waypost.geocoding.countries import get_country_name
 
@@ -34,7 +35,9 @@ def normalize_search_text(text: str) -> str:
     return words.strip()[:MAX_TERM_LENGTH]
 
 
-def build_search_terms(place_name: str | None, country_code: str | None) -> set[str]:
+# Each write to a trip needs the terms of all of its places again.
+@lru_cache(maxsize=4096)
+def build_search_terms(place_name: str | None, country_code: str | None) -> frozenset[str]:
     """Returns the terms of one place. A query matches if it is a prefix of one of them."""
     countries = _list_country_names(country_code) if country_code else [""]
     terms = {phrase for country in countries for phrase in _list_word_suffixes(country)}
@@ -51,7 +54,7 @@ def build_search_terms(place_name: str | None, country_code: str | None) -> set[
             for phrase in phrases
             for country in countries
         }
-    return terms
+    return frozenset(terms)
 
 
 def _list_country_names(country_code: str) -> list[str]:
