@@ -1,9 +1,8 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 from sqlalchemy import func, select
 
 from tests.builders import build_spot, build_trip, edit_group
+from tests.concurrency import map_concurrently
 from waypost.database import open_transaction
 from waypost.trips.models import Spot
 
@@ -40,8 +39,7 @@ def test_concurrent_batches_store_at_most_1000_spots(owner):
     trip = owner.create_trip()
     batches = [build_spots(owner, 90) for _ in range(14)]
 
-    with ThreadPoolExecutor(len(batches)) as executor:
-        outputs = list(executor.map(lambda spots: owner.put_spots(trip, spots).json(), batches))
+    outputs = map_concurrently(lambda spots: owner.put_spots(trip, spots).json(), batches)
 
     rejection_codes = [spot["code"] for output in outputs for spot in output["rejected"]]
     assert count_stored_spots() == 1000
