@@ -28,6 +28,10 @@ def get_asset_url(name: str) -> str:
     return f"/static/{load_manifest()[name]}"
 
 
+def get_asset_path(name: str) -> Path:
+    return STATIC_DIRECTORY / load_manifest()[name]
+
+
 def build_asset_response(request: Request, file_name: str) -> FileResponse:
     if file_name not in load_manifest().values():
         raise NotFoundError("asset")

@@ -3,7 +3,7 @@
 from datetime import UTC, date, timedelta, timezone
 from zoneinfo import ZoneInfo
 
-from waypost.sharing.schemas import SharedSpotOutput
+from waypost.sharing.schemas import SharedSpotOutput, SharedTripOutput
 
 
 def format_day(value: date) -> str:
@@ -35,6 +35,19 @@ def format_local_time(spot: SharedSpotOutput, time_zone: str) -> str:
 def format_place(spot: SharedSpotOutput) -> str:
     """Returns "City, Country", and a city state's name only once."""
     return ", ".join(dict.fromkeys(filter(None, [spot.place_name, spot.country])))
+
+
+def format_route(place_names: list[str], max_count: int) -> str:
+    """Joins the first `max_count` of `place_names` with arrows; an ellipsis replaces the rest."""
+    ellipsis = ["…"] if len(place_names) > max_count else []
+    return " → ".join(place_names[:max_count] + ellipsis)
+
+
+def format_trip_figures(trip: SharedTripOutput) -> str:
+    figures = [format_count(trip.day_count, "day"), format_count(trip.spot_count, "spot")]
+    if trip.distance_km:
+        figures.append(f"{format_number(trip.distance_km)} km")
+    return " · ".join(figures)
 
 
 def format_number(value: float) -> str:

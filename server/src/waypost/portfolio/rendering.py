@@ -3,11 +3,11 @@ from urllib.parse import urlsplit
 from fastapi import Request, Response
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
-from waypost.portfolio import formatting
+from waypost.portfolio import formatting, photo_layout
 from waypost.portfolio.assets import get_asset_url
 from waypost.portfolio.settings import get_portfolio_settings
 from waypost.settings import build_public_url
-from waypost.sharing.body_cache import EncodedBody, build_body_response
+from waypost.sharing.body_cache import EncodedBody, build_body_response, encode_body
 
 _templates = Environment(
     loader=PackageLoader("waypost.portfolio"),
@@ -24,12 +24,20 @@ _templates.filters.update(
     format_local_time=formatting.format_local_time,
     format_number=formatting.format_number,
     format_place=formatting.format_place,
+    format_route=formatting.format_route,
     select_noun=formatting.select_noun,
+    build_srcset=photo_layout.build_srcset,
+    classify_shape=photo_layout.classify_shape,
+    split_into_rows=photo_layout.split_into_rows,
 )
 
 
-def render_template(template_name: str, **context: object) -> str:
-    return _templates.get_template(template_name).render(context)
+def render_template(template_name: str, **context: object) -> bytes:
+    return _templates.get_template(template_name).render(context).encode()
+
+
+def render_page(request: Request, template_name: str, **context: object) -> Response:
+    return build_page_response(request, encode_body(render_template(template_name, **context)))
 
 
 def build_page_response(request: Request, body: EncodedBody) -> Response:

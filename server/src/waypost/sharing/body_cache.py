@@ -27,21 +27,20 @@ class EncodedBody:
         return len(self.content) + len(self.gzip_content)
 
 
-def encode_body(text: str) -> EncodedBody:
-    content = text.encode()
+def encode_body(content: bytes) -> EncodedBody:
     digest = hashlib.sha256(content).hexdigest()[:32]
     return EncodedBody(content, gzip.compress(content, GZIP_LEVEL, mtime=0), digest)
 
 
 @cached(
     LRUCache(MAX_CACHE_BYTES, getsizeof=lambda body: body.size_bytes),
-    key=lambda cache_key, render_text: cache_key,
+    key=lambda cache_key, render_content: cache_key,
     # Concurrent misses of one key wait for a single rendering.
     condition=Condition(),
 )
-def get_cached_body(cache_key: Hashable, render_text: Callable[[], str]) -> EncodedBody:
-    """Returns the body stored under `cache_key`, and calls `render_text` on a miss."""
-    return encode_body(render_text())
+def get_cached_body(cache_key: Hashable, render_content: Callable[[], bytes]) -> EncodedBody:
+    """Returns the body stored under `cache_key`, and calls `render_content` on a miss."""
+    return encode_body(render_content())
 
 
 def is_gzip_accepted(request: Request) -> bool:

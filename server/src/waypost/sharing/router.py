@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
+from pydantic_core import to_json
 
 from waypost.database import DatabaseSession
 from waypost.errors import NotFoundError
@@ -26,7 +27,7 @@ def get_shared_trip(
     # A save by another user does not increment the owner's revision.
     cache_key = ("json", share_slug, owner.revision, trip.save_count)
     body = get_cached_body(
-        cache_key, lambda: build_shared_trip(session, trip, owner).model_dump_json(by_alias=True)
+        cache_key, lambda: to_json(build_shared_trip(session, trip, owner), by_alias=True)
     )
     return restrict_indexing(build_body_response(request, body, "application/json"), trip)
 

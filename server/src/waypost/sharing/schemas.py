@@ -21,6 +21,7 @@ class SharedSpotOutput(ApiModel):
     country_code: str | None
     lat: float | None = Field(description="Rounded to 3 decimals; null inside the home area.")
     lon: float | None
+    media_key: UUID = Field(exclude=True)
     photo_url: str = Field(description="Relative to the API's origin.")
     width: int
     height: int

@@ -86,6 +86,7 @@ def _build_spot(spot: Spot, trip: Trip, owner: User) -> SharedSpotOutput:
         country_code=spot.country_code,
         lat=lat,
         lon=lon,
+        media_key=spot.displayed_media_key,
         photo_url=build_photo_url(trip.share_slug, spot.displayed_media_key),
         width=spot.width,
         height=spot.height,
