@@ -1,0 +1,1 @@
+export { MyTripsScreen as default } from '@/features/trips';

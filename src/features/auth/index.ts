@@ -1,0 +1,3 @@
+export { CodeScreen } from './screens/CodeScreen';
+export { EmailScreen } from './screens/EmailScreen';
+export { SignInScreen } from './screens/SignInScreen';

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Reports an unexpected error. Never throws. */
+  recordError(this: void, error: unknown): void;
+}

@@ -1,0 +1,5 @@
+import type { DateTimePicker } from '../dateTimePicker';
+
+export function createNativeDateTimePicker(): DateTimePicker {
+  return {};
+}

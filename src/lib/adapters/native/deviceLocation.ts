@@ -1,0 +1,5 @@
+import type { DeviceLocation } from '../deviceLocation';
+
+export function createNativeDeviceLocation(): DeviceLocation {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FacebookLogin } from '../facebookLogin';
+
+export function createNativeFacebookLogin(): FacebookLogin {
+  return {};
+}

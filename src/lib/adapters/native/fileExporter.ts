@@ -1,0 +1,5 @@
+import type { FileExporter } from '../fileExporter';
+
+export function createNativeFileExporter(): FileExporter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Maps } from '../maps';
+
+export function createNativeMaps(): Maps {
+  return {};
+}

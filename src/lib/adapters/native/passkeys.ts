@@ -1,0 +1,5 @@
+import type { Passkeys } from '../passkeys';
+
+export function createNativePasskeys(): Passkeys {
+  return {};
+}

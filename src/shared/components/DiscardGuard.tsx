@@ -1,0 +1,36 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useState } from 'react';
+
+import { strings } from '../constants/strings';
+import { ConfirmSheet } from './ConfirmSheet';
+
+interface DiscardGuardProps {
+  hasUnsavedChanges: boolean;
+  title?: string;
+  message?: string;
+}
+
+/** Asks before the screen is left with unsaved changes, by a button, a gesture or Android's back. */
+export function DiscardGuard({
+  hasUnsavedChanges,
+  title = strings.common.discard.title,
+  message = strings.common.discard.message,
+}: DiscardGuardProps): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  if (!blockedAction) return null;
+
+  return (
+    <ConfirmSheet
+      title={title}
+      message={message}
+      confirmLabel={strings.common.discard.confirm}
+      cancelLabel={strings.common.discard.cancel}
+      isDestructive
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}
