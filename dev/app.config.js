@@ -1,0 +1,10 @@
+const { require: requireTypeScript } = require('tsx/cjs/api');
+
+const { default: productionConfig } = requireTypeScript('../app.config.ts', module.filename);
+
+module.exports = {
+  ...productionConfig,
+  platforms: [...productionConfig.platforms, 'web'],
+  web: { output: 'single' },
+  experiments: { ...productionConfig.experiments, typedRoutes: false },
+};

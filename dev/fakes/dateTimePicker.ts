@@ -1,0 +1,7 @@
+import type { DateTimePicker } from '@/lib/adapters/dateTimePicker';
+
+export type FakeDateTimePicker = DateTimePicker;
+
+export function createFakeDateTimePicker(): FakeDateTimePicker {
+  return {};
+}

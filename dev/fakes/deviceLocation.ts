@@ -1,0 +1,7 @@
+import type { DeviceLocation } from '@/lib/adapters/deviceLocation';
+
+export type FakeDeviceLocation = DeviceLocation;
+
+export function createFakeDeviceLocation(): FakeDeviceLocation {
+  return {};
+}

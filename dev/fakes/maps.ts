@@ -1,0 +1,7 @@
+import type { Maps } from '@/lib/adapters/maps';
+
+export type FakeMaps = Maps;
+
+export function createFakeMaps(): FakeMaps {
+  return {};
+}

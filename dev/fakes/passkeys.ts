@@ -1,0 +1,7 @@
+import type { Passkeys } from '@/lib/adapters/passkeys';
+
+export type FakePasskeys = Passkeys;
+
+export function createFakePasskeys(): FakePasskeys {
+  return {};
+}
