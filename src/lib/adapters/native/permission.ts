@@ -1,0 +1,25 @@
+import type { PermissionResponse } from 'expo';
+
+import type { Permission, PermissionStatus } from '../permission';
+
+/** Only expo-media-library sets `accessPrivileges`. */
+type ExpoPermissionResponse = PermissionResponse & {
+  accessPrivileges?: 'all' | 'limited' | 'none';
+};
+
+interface ExpoPermissionMethods {
+  get(): Promise<ExpoPermissionResponse>;
+  request(): Promise<ExpoPermissionResponse>;
+}
+
+function toPermissionStatus(response: ExpoPermissionResponse): PermissionStatus {
+  return response.accessPrivileges === 'limited' ? 'limited' : response.status;
+}
+
+/** Wraps an Expo module's `get…PermissionsAsync` and `request…PermissionsAsync` functions. */
+export function createNativePermission({ get, request }: ExpoPermissionMethods): Permission {
+  return {
+    get: async () => toPermissionStatus(await get()),
+    request: async () => toPermissionStatus(await request()),
+  };
+}
