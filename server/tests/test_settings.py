@@ -2,6 +2,7 @@ import subprocess
 import sys
 
 import pytest
+from uvicorn.config import STARTUP_FAILURE
 
 from dev.environment import SERVER_DIRECTORY
 from dev.processes import STARTUP_TIMEOUT_SECONDS
@@ -29,7 +30,7 @@ def test_process_exits_and_names_each_missing_setting(module_command, monkeypatc
         timeout=STARTUP_TIMEOUT_SECONDS,
     )
 
-    assert process.returncode != 0
+    assert process.returncode == STARTUP_FAILURE
     assert "DATABASE_URL: Field required; SECRET_KEY: Field required" in process.stderr
     assert "Traceback" not in process.stderr
 

@@ -1,5 +1,6 @@
 """Settings that several domains read. A domain's own settings are in its `settings.py`."""
 
+import sys
 from functools import cache
 from typing import Annotated
 
@@ -14,6 +15,9 @@ from pydantic import (
     ValidationError,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+# With any other code, Uvicorn's process manager restarts a failed worker process forever.
+STARTUP_FAILURE_EXIT_CODE = 3
 
 SmtpUrl = Annotated[
     AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtp+starttls", "smtps"], host_required=True)
@@ -37,6 +41,12 @@ class Settings(EnvironmentSettings):
     media_quota_bytes: PositiveInt = 20 * 1024**3
 
 
+class InvalidSettingsExit(SystemExit):
+    def __init__(self, message: str) -> None:
+        super().__init__(message)
+        self.code = STARTUP_FAILURE_EXIT_CODE
+
+
 def validate_settings() -> None:
     """Exits, naming each missing or invalid variable of every imported settings class."""
     problems = []
@@ -49,7 +59,9 @@ def validate_settings() -> None:
                 for problem in error.errors()
             ]
     if problems:
-        raise SystemExit("Invalid settings. " + "; ".join(problems))
+        message = "Invalid settings. " + "; ".join(problems)
+        print(message, file=sys.stderr)
+        raise InvalidSettingsExit(message)
 
 
 @cache
