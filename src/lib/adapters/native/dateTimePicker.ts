@@ -1,5 +1,0 @@
-import type { DateTimePicker } from '../dateTimePicker';
-
-export function createNativeDateTimePicker(): DateTimePicker {
-  return {};
-}
