@@ -31,6 +31,27 @@ def test_groups_spots_into_days_in_time_order(owner, trip, get_trip):
     ] == [(1, "2024-05-01", ["Morning", "Evening"]), (3, "2024-05-03", ["Last"])]
 
 
+def test_spot_has_only_reader_fields(owner, trip, get_trip):
+    spot = owner.create_spot(trip, **LISBON, description="Tram 28")
+
+    assert get_trip().json()["days"][0]["spots"] == [
+        {
+            "id": spot["id"],
+            "description": "Tram 28",
+            "takenAt": "2024-05-01T09:00:00.000Z",
+            "utcOffsetMinutes": 60,
+            "placeName": "Lisbon",
+            "country": "Portugal",
+            "countryCode": "PT",
+            "lat": 38.714,
+            "lon": -9.139,
+            "photoUrl": f"/shared-trips/{trip['shareSlug']}/photos/{spot['originalMediaKey']}",
+            "width": 64,
+            "height": 48,
+        }
+    ]
+
+
 def test_derives_trip_figures(owner, trip, get_trip):
     owner.create_spot(trip, **LISBON)
     owner.create_spot(trip, **LISBON)

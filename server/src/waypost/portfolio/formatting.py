@@ -24,12 +24,13 @@ def format_date_range(start: date, end: date) -> str:
 def format_local_time(spot: SharedSpotOutput, time_zone: str) -> str:
     """Returns the clock time of `spot`, with its offset if that differs from `time_zone`'s."""
     if spot.utc_offset_minutes is None:
-        return f"{spot.taken_at.astimezone(UTC):%H:%M}"
+        return spot.taken_at.astimezone(UTC).time().isoformat("minutes")
     offset = timedelta(minutes=spot.utc_offset_minutes)
     local_time = spot.taken_at.astimezone(timezone(offset))
+    clock_time = local_time.time().isoformat("minutes")
     if offset == spot.taken_at.astimezone(ZoneInfo(time_zone)).utcoffset():
-        return f"{local_time:%H:%M}"
-    return f"{local_time:%H:%M} ({local_time.tzname()})"
+        return clock_time
+    return f"{clock_time} ({local_time.tzname()})"
 
 
 def format_place(spot: SharedSpotOutput) -> str:

@@ -6,6 +6,7 @@ from typing import Literal
 from waypost.media.storage import RenditionSize
 from waypost.sharing.schemas import SharedSpotOutput
 
+RENDITION_EDGES_PX = [size.value for size in RenditionSize]
 ROW_SIZES = (2, 1, 3, 2, 3)
 MAX_SHORT_DESCRIPTION_LENGTH = 180
 
@@ -44,7 +45,7 @@ def build_srcset(photo_url: str, width: int, height: int) -> str:
     longest_edge = max(width, height)
     renditions = [
         f"{photo_url}?maxEdgePx={size} {max(1, width * size // longest_edge)}w"
-        for size in RenditionSize
+        for size in RENDITION_EDGES_PX
         if size < longest_edge
     ]
     return ", ".join([*renditions, f"{photo_url} {width}w"])

@@ -1,6 +1,9 @@
+import gc
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from uuid import UUID
 
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, FastAPI, Request, Response
 from pydantic_core import to_json
 
 from waypost.database import DatabaseSession
@@ -16,7 +19,18 @@ from waypost.sharing.service import build_shared_trip, is_photo_displayed
 from waypost.trips import access
 from waypost.trips.access import ShareSlugPath
 
-router = APIRouter(tags=["sharing"])
+
+@asynccontextmanager
+async def freeze_startup_objects(_app: FastAPI) -> AsyncIterator[None]:
+    """Exempts modules and other startup objects from garbage collection.
+
+    Rendering a long trip triggers a full collection, and scanning them would double its latency.
+    """
+    gc.freeze()
+    yield
+
+
+router = APIRouter(tags=["sharing"], lifespan=freeze_startup_objects)
 
 
 @router.get("/shared-trips/{shareSlug}", response_model=SharedTripOutput)

@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, SkipValidation
 
 from waypost.schemas import ApiModel, Timestamp
 from waypost.trips.models import Visibility
@@ -11,7 +11,8 @@ from waypost.users.schemas import AuthorOutput
 class SharedSpotOutput(ApiModel):
     id: UUID
     description: str
-    taken_at: Timestamp
+    # Validated when it was stored.
+    taken_at: SkipValidation[Timestamp]
     utc_offset_minutes: int | None
     place_name: str | None = Field(
         description='The corrected city, city, county or state, or else "Unknown place". '

@@ -18,12 +18,13 @@ from waypost.users.models import User
 from waypost.users.schemas import AuthorOutput
 
 UNKNOWN_PLACE_NAME = "Unknown place"
+# JSON and UUID values are the slowest to decode.
+_UNUSED_COLUMNS = (Spot.updated_at_by_group, Spot.edit_recipe, Spot.owner_id, Spot.trip_id)
 
 
 def build_shared_trip(session: Session, trip: Trip, owner: User) -> SharedTripOutput:
-    # Decoding these JSON columns would take a large part of the time of a long trip.
-    unused_columns = defer(Spot.updated_at_by_group), defer(Spot.edit_recipe)
-    spots = session.scalars(select(Spot).filter_by(trip_id=trip.id).options(*unused_columns)).all()
+    query = select(Spot).filter_by(trip_id=trip.id).options(*map(defer, _UNUSED_COLUMNS))
+    spots = session.scalars(query).all()
     days = [
         _build_day(day.day_index, day.date, [_build_spot(spot, trip, owner) for spot in day.spots])
         for day in group_spots_by_day(spots, trip.time_zone)

@@ -4,12 +4,8 @@
   2: "(min-width: 960px) 33vw, (min-width: 600px) 55vw, 250px",
   3: "(min-width: 960px) 24vw, (min-width: 600px) 40vw, 250px",
 } %}
-{% if trip.days|length > 1 %}
-<nav class="day-navigation" aria-label="Days">
-  {% for day in trip.days %}<a href="#day-{{ day.day_index }}">Day {{ day.day_index }}</a>{% endfor %}
-</nav>
-{% endif %}
-{% for day in trip.days %}
+
+{% macro render_day(day) %}
 <section class="day" id="day-{{ day.day_index }}">
   <header class="day-header">
     <h2>Day {{ day.day_index }} – <time datetime="{{ day.date }}">{{ day.date|format_day }}</time></h2>
@@ -34,4 +30,11 @@
   </div>
   {% endfor %}
 </section>
-{% endfor %}
+{% endmacro %}
+
+{% if trip.days|length > 1 %}
+<nav class="day-navigation" aria-label="Days">
+  {% for day in trip.days %}<a href="#day-{{ day.day_index }}">Day {{ day.day_index }}</a>{% endfor %}
+</nav>
+{% endif %}
+{% for day in trip.days %}{{ render_day(day) }}{% endfor %}
