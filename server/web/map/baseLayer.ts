@@ -21,17 +21,11 @@ const SHALLOWS_WIDTHS_PX = [20, 9];
 
 const cellRequests = new Map<string, Promise<MapGeometry>>();
 
-/** Adds the operator's raster tiles if `tileUrl` is set, and otherwise the bundled base map. */
-export function addBaseLayer(map: L.Map, tileUrl: string | undefined): void {
-  if (tileUrl) {
-    L.tileLayer(tileUrl, { attribution: '© OpenStreetMap contributors' }).addTo(map);
-    return;
-  }
-  const layer = new NaturalEarthLayer({ attribution: 'Natural Earth' }).addTo(map);
-  matchMedia('(prefers-color-scheme: dark)').addEventListener('change', () => {
-    // `redraw` would request tiles at the map's fractional zoom.
-    layer.remove().addTo(map);
-  });
+/** Returns the operator's raster tiles if `tileUrl` is set, and otherwise the bundled base map. */
+export function createBaseLayer(tileUrl: string | undefined): L.GridLayer {
+  return tileUrl
+    ? L.tileLayer(tileUrl, { attribution: '© OpenStreetMap contributors' })
+    : new NaturalEarthLayer({ attribution: 'Natural Earth' });
 }
 
 class NaturalEarthLayer extends L.GridLayer {

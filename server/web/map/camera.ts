@@ -7,7 +7,7 @@ export const MAX_ZOOM = 16;
 const MAX_FIT_ZOOM = 14;
 /** Wide enough to show a coastline or a border around most positions. */
 const SINGLE_POSITION_ZOOM = 7;
-const REGION_ZOOM = 8;
+const REGION_ZOOM = 9;
 const MAX_DAY_ZOOM_INCREASE = 2.5;
 const FLIGHT_DURATION_S = 0.8;
 

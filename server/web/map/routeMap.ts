@@ -4,7 +4,7 @@ import { getButton, getElement } from '../dom';
 import type { Lightbox } from '../lightbox';
 import { watchCurrentSpot } from '../readingPosition';
 import type { Spot } from '../spots';
-import { addBaseLayer } from './baseLayer';
+import { createBaseLayer } from './baseLayer';
 import {
   flyToView,
   getDayView,
@@ -30,7 +30,7 @@ export function createRouteMap(panel: HTMLElement, spots: Spot[], lightbox: Ligh
   });
   map.attributionControl.setPrefix(false);
   L.control.scale({ imperial: false }).addTo(map);
-  addBaseLayer(map, container.dataset.tileUrl);
+  const baseLayer = createBaseLayer(container.dataset.tileUrl).addTo(map);
   L.polyline(getPositions(route), { className: 'route-line', interactive: false }).addTo(map);
   const dayLine = L.polyline([], { className: 'day-line', interactive: false }).addTo(map);
   // A segment of zero length with round caps draws a dot, for positions merged into a cluster.
@@ -63,7 +63,7 @@ export function createRouteMap(panel: HTMLElement, spots: Spot[], lightbox: Ligh
   const markerLayer = addMarkerLayer(map, route, selectCluster);
   jumpToView(map, getRouteView(map, route));
   connectControls(panel, map, route);
-  fitRouteWhilePrinting(panel, map, route);
+  watchAppearance(map, baseLayer, route);
 
   let currentDaySection: HTMLElement | undefined;
   watchCurrentSpot(spots, (spot) => {
@@ -88,12 +88,17 @@ function connectControls(panel: HTMLElement, map: L.Map, route: RoutePoint[]): v
   getButton(panel, 'shrink').addEventListener('click', () => setEnlarged(false));
 }
 
-/** Print styles do not apply yet during `beforeprint`, so a class sets the map's printed size. */
-function fitRouteWhilePrinting(panel: HTMLElement, map: L.Map, route: RoutePoint[]): void {
+/** Redraws the map when the colour scheme changes, and before and after printing. */
+function watchAppearance(map: L.Map, baseLayer: L.GridLayer, route: RoutePoint[]): void {
+  // `GridLayer.redraw` would request tiles at the map's fractional zoom.
+  const redrawBaseLayer = () => baseLayer.remove().addTo(map);
+  matchMedia('(prefers-color-scheme: dark)').addEventListener('change', redrawBaseLayer);
   for (const eventName of ['beforeprint', 'afterprint']) {
     addEventListener(eventName, () => {
-      panel.classList.toggle('is-printing', eventName === 'beforeprint');
+      // Print styles do not apply yet, so a class sets the map's printed size and colours.
+      document.documentElement.classList.toggle('is-printing', eventName === 'beforeprint');
       refitRoute(map, route);
+      redrawBaseLayer();
     });
   }
 }

@@ -7,7 +7,7 @@
 }
 
 /* Set by routeMap.ts. The width is that of A4 between the margins. */
-.route.is-printing .route-map {
+.is-printing .route .route-map {
   --marker-size: 44px;
   width: 180mm;
   height: var(--printed-map-height);
@@ -84,12 +84,20 @@
     }
   }
 
+  .day {
+    padding-block: 14px 4px;
+  }
+
+  .photo-row {
+    margin-bottom: 12px;
+  }
+
   .spot a {
     border-radius: 0;
   }
 
   .photo-row-1 .landscape {
-    --aspect-ratio: 2.2;
+    --aspect-ratio: 2.4;
   }
 
   .route,

@@ -33,7 +33,7 @@
 }
 
 @media screen and (prefers-color-scheme: dark) {
-  :root {
+  :root:not(.is-printing) {
     --background: #151b22;
     --surface: #1e2630;
     --surface-variant: #29333f;
