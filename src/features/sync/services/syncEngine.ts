@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 
 import { AppError } from '@/lib/errors';
+import { NO_ATTEMPTS } from '@/lib/outbox/outbox';
 import type { UserScope } from '@/lib/session/userScope';
 
 import type { SyncStatus, SyncStatusStore } from '../types';
@@ -18,10 +19,24 @@ export interface SyncEngine {
   pull(): Promise<void>;
   /** Drains without waiting for backoffs, and pulls the server's changes. */
   syncNow(): Promise<void>;
+  /** Like `syncNow`, but first gives every item new attempts, even after a permanent error. */
+  retryNow(): Promise<void>;
 }
 
 function createSyncEngine(scope: UserScope): SyncEngine {
-  const statusStore = createStore<SyncStatus>(() => ({ activeBatches: [], pullStatus: 'pending' }));
+  const statusStore = createStore<SyncStatus>(() => ({
+    activeBatches: [],
+    completedItemCount: 0,
+    pullStatus: 'pending',
+  }));
+
+  scope.outbox.store.subscribe(({ items }, previous) => {
+    const removedCount = previous.items.length - items.length;
+    if (removedCount <= 0) return;
+    statusStore.setState(({ completedItemCount }) => ({
+      completedItemCount: items.length === 0 ? 0 : completedItemCount + removedCount,
+    }));
+  });
 
   function reportError(error: unknown): void {
     if (error instanceof AppError || scope.session.signal.aborted) return;
@@ -46,7 +61,12 @@ function createSyncEngine(scope: UserScope): SyncEngine {
     await Promise.all([drain(), pull()]);
   }
 
-  return { statusStore, drain, pull, syncNow };
+  async function retryNow(): Promise<void> {
+    await scope.outbox.updateItems((item) => ({ ...item, ...NO_ATTEMPTS })).catch(reportError);
+    await syncNow();
+  }
+
+  return { statusStore, drain, pull, syncNow, retryNow };
 }
 
 const enginesByScope = new WeakMap<UserScope, SyncEngine>();
