@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { MapViewProps } from '@/lib/adapters/maps';
+import { useAdapters } from '@/lib/runtime';
+import { useColors, useThemeScheme } from '@/shared/theme/ThemeContext';
+
+export function ThemedMapView(props: Omit<MapViewProps, 'theme' | 'isAnimated'>): ReactNode {
+  const { maps } = useAdapters();
+  const scheme = useThemeScheme();
+  const colors = useColors();
+  const isMotionReduced = useReducedMotion();
+  const theme = {
+    scheme,
+    land: colors.mapLand,
+    water: colors.mapWater,
+    road: colors.surface,
+    border: colors.textSecondary,
+    label: colors.textSecondary,
+  };
+  return <maps.MapView theme={theme} isAnimated={!isMotionReduced} {...props} />;
+}

@@ -1,0 +1,2 @@
+export { PositionPickerSheet } from './components/PositionPickerSheet';
+export { TripMap } from './components/TripMap';

@@ -1,5 +1,0 @@
-import type { Maps } from '../maps';
-
-export function createNativeMaps(): Maps {
-  return {};
-}
