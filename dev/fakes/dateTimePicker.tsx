@@ -14,8 +14,8 @@ function DateTimeInput(props: DateTimeInputProps): ReactNode {
   const parts = { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
 
   function changeText(text: string): void {
-    const { date, time } = { ...parts, [props.mode]: text };
-    const clockTimeMs = Date.parse(`${date}T${time}:00Z`);
+    const newParts = { ...parts, [props.mode]: text };
+    const clockTimeMs = Date.parse(`${newParts.date}T${newParts.time}:00Z`);
     if (clockTimeMs >= props.minClockTimeMs && clockTimeMs <= props.maxClockTimeMs) {
       props.onChange(clockTimeMs);
     }
