@@ -1,0 +1,40 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/shared/components/Banner';
+import { BottomSheet } from '@/shared/components/BottomSheet';
+import { Button } from '@/shared/components/Button';
+import { Text } from '@/shared/components/Text';
+import { strings } from '@/shared/constants/strings';
+import { useIsOnline } from '@/shared/hooks/useIsOnline';
+
+import { HomeAreaOffer } from './HomeAreaOffer';
+
+const promptStrings = strings.sharing.privatePrompt;
+
+interface PrivateTripSheetProps {
+  isBusy: boolean;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function PrivateTripSheet({ isBusy, onConfirm, onClose }: PrivateTripSheetProps): ReactNode {
+  const isOnline = useIsOnline();
+  return (
+    <BottomSheet title={promptStrings.title} onClose={onClose}>
+      <Text color="textSecondary">{promptStrings.message}</Text>
+      {isOnline ? (
+        <HomeAreaOffer />
+      ) : (
+        <Banner icon={WifiOff} message={strings.sharing.link.offline} />
+      )}
+      <Button
+        label={promptStrings.confirm}
+        disabled={!isOnline}
+        isBusy={isBusy}
+        onPress={onConfirm}
+      />
+      <Button label={strings.common.cancel} variant="secondary" onPress={onClose} />
+    </BottomSheet>
+  );
+}
