@@ -1,0 +1,3 @@
+export { EditorPlaceholder } from './components/EditorPlaceholder';
+export { PhotoEditor } from './components/PhotoEditor';
+export { storeEditedPhoto } from './services/storeEditedPhoto';
