@@ -1,7 +1,5 @@
 export const editorStrings = {
-  title: 'Edit photo',
   apply: 'Apply',
-  applied: 'Photo updated',
   restoreLastEdit: 'Restore last edit',
   reset: 'Undo all changes',
   resetAdjustment: (label: string) => `Reset ${label.toLowerCase()}`,

@@ -7,8 +7,6 @@ export const spotsStrings = {
   next: 'Next spot',
   enterFullScreen: 'View full screen',
   exitFullScreen: 'Exit full screen',
-  zoomIn: 'Zoom in',
-  zoomOut: 'Zoom out',
   editPhoto: 'Edit photo',
   setCover: 'Set as trip cover',
   coverSet: 'Trip cover updated',
@@ -18,7 +16,7 @@ export const spotsStrings = {
   missing: {
     title: 'Spot not found',
     message: 'This spot is no longer part of the trip.',
-    action: 'Back to the trip',
+    action: 'Go back',
   },
   description: {
     title: 'Description',
@@ -28,7 +26,6 @@ export const spotsStrings = {
   },
   city: {
     title: 'City name',
-    edit: 'Correct the city name',
     hint: 'Leave it empty to use the name found from the location.',
   },
   time: {

@@ -1,0 +1,89 @@
+import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+
+import type { ImageSize } from '@/lib/adapters/imageProcessor';
+import type { JournalSpot } from '@/lib/journal/types';
+import { getDisplayedMediaKey } from '@/lib/photos/photoSources';
+import { Photo } from '@/shared/components/Photo';
+import { strings } from '@/shared/constants/strings';
+import { spacing } from '@/shared/constants/theme';
+import { formatPlace } from '@/shared/utils/placeFormat';
+
+/** The current photo and its two neighbours are mounted. */
+const WINDOW_SIZE = 3;
+
+/** Gallery does not re-render an item whose data changed, so a new photo needs a new key. */
+function getItemKey(spot: JournalSpot): string {
+  return `${spot.id} ${'photoUrl' in spot ? spot.photoUrl : getDisplayedMediaKey(spot)}`;
+}
+
+interface SpotGalleryProps {
+  spots: JournalSpot[];
+  currentSpot: JournalSpot;
+  size: ImageSize;
+  contentFit: 'cover' | 'contain';
+  onIndexChange: (index: number) => void;
+  onTap: () => void;
+}
+
+/** Photos to swipe through, with pinch and double-tap zoom. */
+export function SpotGallery({
+  spots,
+  currentSpot,
+  size,
+  contentFit,
+  onIndexChange,
+  onTap,
+}: SpotGalleryProps): ReactNode {
+  const index = spots.indexOf(currentSpot);
+  const galleryRef = useRef<GalleryRefType>(null);
+  const galleryIndexRef = useRef(index);
+  // Gallery keeps the `onIndexChange` of its first render.
+  const onIndexChangeRef = useRef(onIndexChange);
+
+  useLayoutEffect(() => {
+    onIndexChangeRef.current = onIndexChange;
+  }, [onIndexChange]);
+
+  useLayoutEffect(() => {
+    if (index === galleryIndexRef.current) return;
+    galleryIndexRef.current = index;
+    galleryRef.current?.setIndex(index);
+  }, [index]);
+
+  function handleIndexChange(galleryIndex: number): void {
+    if (galleryIndex === galleryIndexRef.current) return;
+    galleryIndexRef.current = galleryIndex;
+    onIndexChangeRef.current(galleryIndex);
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={strings.spots.photoLabel(formatPlace(currentSpot))}
+      style={StyleSheet.absoluteFill}
+    >
+      <Gallery
+        ref={galleryRef}
+        data={spots}
+        initialIndex={index}
+        windowSize={WINDOW_SIZE}
+        gap={spacing.sm}
+        tapOnEdgeToItem={false}
+        keyExtractor={getItemKey}
+        renderItem={(spot) => (
+          <Photo
+            photo={spot}
+            size="full"
+            allowDownscaling={false}
+            style={contentFit === 'cover' ? size : fitContainer(spot.width / spot.height, size)}
+          />
+        )}
+        onIndexChange={handleIndexChange}
+        onTap={onTap}
+      />
+    </View>
+  );
+}
