@@ -1,7 +1,0 @@
-import type { Camera } from '@/lib/adapters/camera';
-
-export type FakeCamera = Camera;
-
-export function createFakeCamera(): FakeCamera {
-  return {};
-}

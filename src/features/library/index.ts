@@ -1,0 +1,11 @@
+export { DayGrid } from './components/DayGrid';
+export { DeviceImage } from './components/DeviceImage';
+export { LibraryBrowser } from './components/LibraryBrowser';
+export { LibraryPermissionGate } from './components/LibraryPermissionGate';
+export { PermissionGate } from './components/PermissionGate';
+export { SinglePhotoSheet } from './components/SinglePhotoSheet';
+export { useAssetSelection } from './hooks/useAssetSelection';
+export { readAssetPosition } from './services/assetPosition';
+export type { AssetSelection, LibraryDay } from './types';
+export { groupAssetsByDay } from './utils/assetDays';
+export { formatAssetLabel } from './utils/assetFormat';
