@@ -1,6 +1,6 @@
 /** Bundles the pages' assets into the server package: `npm run build:web`. */
 import { createHash } from 'node:crypto';
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
@@ -10,11 +10,20 @@ import { generateMapCells } from './generators/mapCells';
 import { generateWorldMap } from './generators/worldMap';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../src/waypost/portfolio/static');
+const MANIFEST_PATH = path.join(OUTPUT_DIRECTORY, 'manifest.json');
 const COMPRESSIBLE_EXTENSIONS = ['.css', '.js', '.json', '.svg'];
 const HASH_SUFFIX = /-\w{8}(?=\.\w+$)/;
+// Map data takes seconds to generate, so it is kept until one of these files changes.
+const DATA_INPUTS = [
+  '../../package-lock.json',
+  'map/cells.ts',
+  ...readdirSync(path.join(__dirname, 'generators')).map((name) => `generators/${name}`),
+];
 
-const generatedFiles = Object.entries({ ...generateMapCells(), ...generateWorldMap() });
-const dataHash = createHash('sha256').update(generatedFiles.join()).digest('hex').slice(0, 8);
+const dataHash = createHash('sha256')
+  .update(Buffer.concat(DATA_INPUTS.map((input) => readFileSync(path.join(__dirname, input)))))
+  .digest('hex')
+  .slice(0, 8);
 
 const { outputFiles } = buildSync({
   absWorkingDir: __dirname,
@@ -34,22 +43,37 @@ const { outputFiles } = buildSync({
   write: false,
 });
 
-const manifest: Record<string, string> = {};
-
 function writeAsset(fileName: string, content: string | Uint8Array): void {
   const filePath = path.join(OUTPUT_DIRECTORY, fileName);
-  manifest[fileName.replace(HASH_SUFFIX, '')] = fileName;
   writeFileSync(filePath, content);
   if (COMPRESSIBLE_EXTENSIONS.includes(path.extname(fileName))) {
     writeFileSync(`${filePath}.gz`, gzipSync(content));
   }
 }
 
-rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
-mkdirSync(OUTPUT_DIRECTORY);
-for (const file of outputFiles) writeAsset(path.basename(file.path), file.contents);
-for (const [fileName, content] of generatedFiles) {
-  const { name, ext } = path.parse(fileName);
-  writeAsset(`${name}-${dataHash}${ext}`, content);
+function writeMapData(): void {
+  for (const [fileName, content] of Object.entries({
+    ...generateMapCells(),
+    ...generateWorldMap(),
+  })) {
+    const { name, ext } = path.parse(fileName);
+    writeAsset(`${name}-${dataHash}${ext}`, content);
+  }
 }
-writeFileSync(path.join(OUTPUT_DIRECTORY, 'manifest.json'), JSON.stringify(manifest, null, 2));
+
+function writeManifest(): void {
+  const entries = readdirSync(OUTPUT_DIRECTORY)
+    .filter((fileName) => !fileName.endsWith('.gz'))
+    .map((fileName) => [fileName.replace(HASH_SUFFIX, ''), fileName]);
+  writeFileSync(MANIFEST_PATH, JSON.stringify(Object.fromEntries(entries), null, 2));
+}
+
+const isMapDataCurrent =
+  existsSync(MANIFEST_PATH) && readFileSync(MANIFEST_PATH).includes(dataHash);
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+for (const fileName of readdirSync(OUTPUT_DIRECTORY)) {
+  if (!fileName.includes(dataHash)) rmSync(path.join(OUTPUT_DIRECTORY, fileName));
+}
+for (const file of outputFiles) writeAsset(path.basename(file.path), file.contents);
+if (!isMapDataCurrent) writeMapData();
+writeManifest();
