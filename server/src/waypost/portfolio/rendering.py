@@ -1,13 +1,22 @@
+import hashlib
+import sys
+from threading import Lock
 from urllib.parse import urlsplit
 
+from cachetools import LRUCache, cached
 from fastapi import Request, Response
 from jinja2 import Environment, PackageLoader, StrictUndefined
+from markupsafe import Markup
+from pydantic_core import to_json
 
 from waypost.portfolio import formatting, photo_layout
 from waypost.portfolio.assets import get_asset_url
 from waypost.portfolio.settings import get_portfolio_settings
 from waypost.settings import build_public_url
 from waypost.sharing.body_cache import EncodedBody, build_body_response, encode_body
+from waypost.sharing.schemas import SharedDayOutput
+
+MAX_DAY_CACHE_BYTES = 32 * 1024**2
 
 _templates = Environment(
     loader=PackageLoader("waypost.portfolio"),
@@ -34,6 +43,16 @@ _templates.filters.update(
 
 def render_template(template_name: str, **context: object) -> bytes:
     return _templates.get_template(template_name).render(context).encode()
+
+
+@cached(
+    LRUCache(MAX_DAY_CACHE_BYTES, getsizeof=sys.getsizeof),
+    key=lambda day, time_zone: (hashlib.sha256(to_json(day)).digest(), time_zone),
+    lock=Lock(),
+)
+def render_day(day: SharedDayOutput, time_zone: str) -> Markup:
+    """Caches by content, so that an edit renders only the days that it changed."""
+    return Markup(_templates.get_template("parts/day.html").render(day=day, time_zone=time_zone))
 
 
 def render_page(request: Request, template_name: str, **context: object) -> Response:

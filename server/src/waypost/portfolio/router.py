@@ -8,7 +8,12 @@ from waypost.media.responses import JpegResponse
 from waypost.portfolio.assets import build_asset_response
 from waypost.portfolio.not_found import PageRoute, install_not_found_page
 from waypost.portfolio.preview_image import render_site_preview, render_trip_preview
-from waypost.portfolio.rendering import build_page_response, render_page, render_template
+from waypost.portfolio.rendering import (
+    build_page_response,
+    render_day,
+    render_page,
+    render_template,
+)
 from waypost.portfolio.settings import get_portfolio_settings
 from waypost.portfolio.visited_countries import list_visited_countries
 from waypost.revalidation import IfNoneMatch, build_revalidated_response
@@ -35,6 +40,7 @@ def get_trip_page(
         lambda: render_template(
             "trip.html",
             trip=build_shared_trip(session, trip, owner),
+            render_day=render_day,
             tile_url=get_portfolio_settings().map_tile_url,
         ),
     )

@@ -47,7 +47,12 @@
 {% if has_route %}{% include "parts/route.html" %}{% endif %}
 
 {% if trip.days %}
-{% include "parts/days.html" %}
+{% if trip.days|length > 1 %}
+<nav class="day-navigation" aria-label="Days">
+  {% for day in trip.days %}<a href="#day-{{ day.day_index }}">Day {{ day.day_index }}</a>{% endfor %}
+</nav>
+{% endif %}
+{% for day in trip.days %}{{ render_day(day, trip.time_zone) }}{% endfor %}
 <div class="trip-end">
   {{ render_stamp("W", "Waypost", trip.end_date.strftime("%b %Y")) }}
   <div>

@@ -4,8 +4,6 @@
   2: "(min-width: 960px) 33vw, (min-width: 600px) 55vw, 250px",
   3: "(min-width: 960px) 24vw, (min-width: 600px) 40vw, 250px",
 } %}
-
-{% macro render_day(day) %}
 <section class="day" id="day-{{ day.day_index }}">
   <header class="day-header">
     <h2>Day {{ day.day_index }} – <time datetime="{{ day.date }}">{{ day.date|format_day }}</time></h2>
@@ -23,18 +21,10 @@
       <a href="{{ spot.photo_url }}"><img loading="lazy" src="{{ spot.photo_url }}?maxEdgePx=480" srcset="{{ spot.photo_url|build_srcset(spot.width, spot.height) }}" sizes="{{ image_sizes_by_row_size[row|length] }}" width="{{ spot.width }}" height="{{ spot.height }}" alt="Photo from {{ place or 'day %d'|format(day.day_index) }}"></a>
       <figcaption>
         {% if spot.description %}<p class="spot-description" dir="auto">{{ spot.description }}</p>{% endif %}
-        <p class="caption">{{ spot|format_local_time(trip.time_zone) }}{% if place %} · {{ place }}{% endif %}</p>
+        <p class="caption">{{ spot|format_local_time(time_zone) }}{% if place %} · {{ place }}{% endif %}</p>
       </figcaption>
     </figure>
     {% endfor %}
   </div>
   {% endfor %}
 </section>
-{% endmacro %}
-
-{% if trip.days|length > 1 %}
-<nav class="day-navigation" aria-label="Days">
-  {% for day in trip.days %}<a href="#day-{{ day.day_index }}">Day {{ day.day_index }}</a>{% endfor %}
-</nav>
-{% endif %}
-{% for day in trip.days %}{{ render_day(day) }}{% endfor %}
