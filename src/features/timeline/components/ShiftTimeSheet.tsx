@@ -1,0 +1,107 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TimeSheet } from '@/features/spots';
+import { buildSpotTime, getClockTimeMs, type SpotTime } from '@/lib/time/spotTime';
+import { HOUR_MS, MINUTE_MS } from '@/lib/time/timeZones';
+import { BottomSheet } from '@/shared/components/BottomSheet';
+import { Button } from '@/shared/components/Button';
+import { IconButton } from '@/shared/components/IconButton';
+import { ListRow } from '@/shared/components/ListRow';
+import { ListSection } from '@/shared/components/ListSection';
+import { Text } from '@/shared/components/Text';
+import { strings } from '@/shared/constants/strings';
+import { spacing } from '@/shared/constants/theme';
+import { formatDateTime } from '@/shared/utils/dateFormat';
+
+import { useTimelineEdit } from '../hooks/useTimelineEdit';
+import { shiftSpotTimes } from '../services/timelineEdits';
+import type { SelectionSheetProps } from '../types';
+import { listSpotIds } from '../utils/dayOrder';
+import { formatTimeShift } from '../utils/timeShiftFormat';
+
+const shiftStrings = strings.trips.timeShift;
+
+/** Shifts every selected spot by one duration: whole hours, or the first spot's exact error. */
+export function ShiftTimeSheet({ spots, onSaved, onClose }: SelectionSheetProps): ReactNode {
+  const [shiftMs, setShiftMs] = useState(0);
+  const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
+  const shiftTimes = useTimelineEdit({
+    save: (scope) => shiftSpotTimes(scope, listSpotIds(spots), shiftMs),
+    successMessage: shiftStrings.done(spots.length, formatTimeShift(shiftMs)),
+    onSuccess: onSaved,
+  });
+  const [firstSpot] = spots;
+  const clockTimeMs = getClockTimeMs(firstSpot);
+
+  function selectExactTime(time: SpotTime): void {
+    // The picker shows no seconds, so the shift is a whole number of minutes.
+    const shiftMinutes =
+      Math.floor(getClockTimeMs(time) / MINUTE_MS) - Math.floor(clockTimeMs / MINUTE_MS);
+    setShiftMs(shiftMinutes * MINUTE_MS);
+    setIsTimeSheetOpen(false);
+  }
+
+  if (isTimeSheetOpen) {
+    return (
+      <TimeSheet
+        time={buildSpotTime(clockTimeMs + shiftMs, firstSpot.utcOffsetMinutes)}
+        onSave={selectExactTime}
+        onClose={() => setIsTimeSheetOpen(false)}
+      />
+    );
+  }
+  return (
+    <BottomSheet title={shiftStrings.title} onClose={onClose}>
+      <Text color="textSecondary">{shiftStrings.message}</Text>
+      <View style={styles.stepper}>
+        <IconButton
+          icon={Minus}
+          label={shiftStrings.subtractHour}
+          variant="outlined"
+          onPress={() => setShiftMs(shiftMs - HOUR_MS)}
+        />
+        <Text aria-live="polite" variant="title" align="center" style={styles.shift}>
+          {formatTimeShift(shiftMs)}
+        </Text>
+        <IconButton
+          icon={Plus}
+          label={shiftStrings.addHour}
+          variant="outlined"
+          onPress={() => setShiftMs(shiftMs + HOUR_MS)}
+        />
+      </View>
+      <ListSection title={shiftStrings.previewTitle(spots.length)}>
+        <ListRow
+          label={formatDateTime(clockTimeMs + shiftMs)}
+          description={
+            shiftMs === 0
+              ? shiftStrings.exactTime
+              : shiftStrings.previousTime(formatDateTime(clockTimeMs))
+          }
+          onPress={() => setIsTimeSheetOpen(true)}
+        />
+      </ListSection>
+      <Button
+        label={shiftStrings.confirm(spots.length)}
+        disabled={shiftMs === 0}
+        isBusy={shiftTimes.isPending}
+        onPress={() => shiftTimes.mutate()}
+        style={styles.confirm}
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  shift: { flex: 1 },
+  confirm: { marginTop: spacing.sm },
+});

@@ -1,0 +1,113 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/shared/components/IconButton';
+import { Text } from '@/shared/components/Text';
+import { strings } from '@/shared/constants/strings';
+import { spacing } from '@/shared/constants/theme';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+import { goBack } from '@/shared/utils/navigation';
+
+export const TOP_BAR_HEIGHT = 60;
+const FADE_DURATION_MS = 150;
+
+export function BackButton(): ReactNode {
+  return (
+    <IconButton
+      icon={ChevronLeft}
+      label={strings.common.back}
+      variant="floating"
+      onPress={goBack}
+    />
+  );
+}
+
+interface TopBarProps {
+  /** Without a title the bar is transparent. */
+  title?: string;
+  leading: ReactNode;
+  children?: ReactNode;
+}
+
+/** A bar that overlays the top of a full-bleed screen. */
+export function TopBar({ title, leading, children }: TopBarProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, { height: insets.top + TOP_BAR_HEIGHT, paddingTop: insets.top }]}>
+      {title !== undefined && (
+        <Animated.View
+          entering={FadeIn.duration(FADE_DURATION_MS)}
+          style={[StyleSheet.absoluteFill, styles.background]}
+        />
+      )}
+      {leading}
+      <View style={styles.title}>
+        {title !== undefined && (
+          <Text variant="subtitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface TripTopBarProps {
+  title: string;
+  isOverCover: boolean;
+  onShowMap: () => void;
+  children: ReactNode;
+}
+
+/** Takes over the title and the way to the Map once the cover has scrolled away. */
+export function TripTopBar({
+  title,
+  isOverCover,
+  onShowMap,
+  children,
+}: TripTopBarProps): ReactNode {
+  const isFocused = useIsFocused();
+  return (
+    <TopBar title={isOverCover ? undefined : title} leading={<BackButton />}>
+      {isOverCover && isFocused && <StatusBar style="light" />}
+      {!isOverCover && (
+        <IconButton
+          icon={MapIcon}
+          label={strings.trips.detail.showMap}
+          variant="floating"
+          onPress={onShowMap}
+        />
+      )}
+      {children}
+    </TopBar>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  background: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.outline,
+    backgroundColor: colors.background,
+  },
+  title: { flex: 1, paddingHorizontal: spacing.xs, pointerEvents: 'none' },
+}));
