@@ -7,6 +7,7 @@ import gpxpy
 import pytest
 
 from tests.builders import LISBON, PORTO, build_jpeg
+from tests.postcards.orders import create_postcard
 from waypost.database import get_engine
 from waypost.media.storage import read_object
 
@@ -40,6 +41,21 @@ def test_export_holds_profile_avatar_and_files_of_each_trip(owner):
 
 def test_export_omits_trips_of_other_users(owner, reader):
     owner.create_spot(owner.create_trip(visibility="public"))
+
+    assert download_export(reader).namelist() == ["profile.json"]
+
+
+def test_export_holds_postcards_oldest_first(owner):
+    spot = owner.create_spot(owner.create_trip())
+    expected = [create_postcard(owner, spot, message=message) for message in ("First", "Second")]
+
+    document = json.loads(download_export(owner).read("postcards.json"))
+
+    assert document == {"postcards": expected}
+
+
+def test_export_omits_postcards_of_other_users(owner, reader):
+    create_postcard(owner, owner.create_spot(owner.create_trip()))
 
     assert download_export(reader).namelist() == ["profile.json"]
 

@@ -8,10 +8,17 @@ from sqlalchemy.orm import Session
 
 from waypost.account.archive import StreamedArchive
 from waypost.account.gpx import build_gpx
-from waypost.account.schemas import DayExport, ProfileExport, SpotExport, TripExport
+from waypost.account.schemas import (
+    DayExport,
+    PostcardsExport,
+    ProfileExport,
+    SpotExport,
+    TripExport,
+)
 from waypost.auth.identities import list_identities
 from waypost.media.models import Media
 from waypost.media.storage import get_photo_path
+from waypost.postcards.models import Postcard
 from waypost.schemas import ApiModel
 from waypost.trips.days import get_local_time, group_spots_by_day
 from waypost.trips.models import Spot, Trip
@@ -31,10 +38,18 @@ def build_export(session: Session, user: User) -> StreamedArchive:
     archive.add_text("profile.json", _format_json(profile))
     if user.avatar_media_key is not None:
         _add_photos(session, archive, user.id, {"avatar.jpg": user.avatar_media_key})
+    _add_postcards(session, archive, user.id)
     trips = session.scalars(select(Trip).filter_by(owner_id=user.id).order_by(Trip.created_at))
     for trip_number, trip in enumerate(trips, start=1):
         _add_trip(session, archive, trip, _build_directory_name(trip_number, trip.title))
     return archive
+
+
+def _add_postcards(session: Session, archive: StreamedArchive, sender_id: UUID) -> None:
+    query = select(Postcard).filter_by(sender_id=sender_id).order_by(Postcard.created_at)
+    if postcards := session.scalars(query).all():
+        document = PostcardsExport.model_validate({"postcards": postcards})
+        archive.add_text("postcards.json", _format_json(document))
 
 
 def _add_trip(session: Session, archive: StreamedArchive, trip: Trip, directory: str) -> None:

@@ -3,6 +3,7 @@
 from datetime import date, datetime
 
 from waypost.auth.schemas import SignInMethodOutput
+from waypost.postcards.schemas import PostcardOutput
 from waypost.schemas import ApiModel
 from waypost.trips.schemas import SpotOutput, TripOutput
 from waypost.users.schemas import UserOutput
@@ -11,6 +12,10 @@ from waypost.users.schemas import UserOutput
 class ProfileExport(ApiModel):
     user: UserOutput
     sign_in_methods: list[SignInMethodOutput]
+
+
+class PostcardsExport(ApiModel):
+    postcards: list[PostcardOutput]
 
 
 class SpotExport(SpotOutput):
