@@ -113,3 +113,7 @@ def test_startup_names_a_missing_partner_setting(monkeypatch, name):
 
     with pytest.raises(SystemExit, match=name):
         validate_settings()
+
+
+def test_get_postcard_returns_the_order(owner, postcard):
+    assert owner.get(f"/postcards/{postcard['id']}").json() == postcard

@@ -56,6 +56,13 @@ def list_address_rules() -> AddressRulesOutput:
     return AddressRulesOutput(countries=list(load_address_rules().values()))
 
 
+@router.get("/postcards/{id}")
+def get_postcard(
+    postcard_id: PostcardIdPath, sender: CurrentUser, session: DatabaseSession
+) -> PostcardOutput:
+    return PostcardOutput.model_validate(service.get_own_postcard(session, sender.id, postcard_id))
+
+
 @router.post("/postcards/{id}/cancel")
 def cancel_postcard(
     postcard_id: PostcardIdPath, sender: LockedUser, session: DatabaseSession
