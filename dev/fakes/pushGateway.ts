@@ -1,7 +1,57 @@
-import type { PushGateway } from '@/lib/adapters/pushGateway';
+import type {
+  LocalNotifier,
+  PushGateway,
+  PushMessage,
+  PushMessageHandler,
+} from '@/lib/adapters/pushGateway';
+import { createPollingPushGateway } from '@/lib/postcards/pollingPushGateway';
 
-export type FakePushGateway = PushGateway;
+/** Polls the server as the production gateway does, with a notification list in memory. */
+export interface FakePushGateway extends PushGateway {
+  presentedMessages: PushMessage[];
+  permissionRequestCount: number;
+  /** Delivers a "mailed" or "failed" message without the server. */
+  emitMessage(message: PushMessage): void;
+  tapNotification(message: PushMessage): void;
+}
 
 export function createFakePushGateway(): FakePushGateway {
-  return {};
+  const messageHandlers = new Set<PushMessageHandler>();
+  const tapHandlers = new Set<PushMessageHandler>();
+  const notifier: LocalNotifier = {
+    async requestPermission() {
+      fake.permissionRequestCount += 1;
+    },
+    presentMessage: async (message) => void fake.presentedMessages.push(message),
+    listPresentedMessages: async () => fake.presentedMessages,
+    async dismissMessage({ id }) {
+      fake.presentedMessages = fake.presentedMessages.filter((message) => message.id !== id);
+    },
+    onTap(handler) {
+      tapHandlers.add(handler);
+      return () => void tapHandlers.delete(handler);
+    },
+  };
+  const gateway = createPollingPushGateway(notifier);
+
+  function callMessageHandlers(message: PushMessage): void {
+    messageHandlers.forEach((handler) => handler(message));
+  }
+
+  gateway.onMessage(callMessageHandlers);
+  const fake: FakePushGateway = {
+    ...gateway,
+    presentedMessages: [],
+    permissionRequestCount: 0,
+    onMessage(handler) {
+      messageHandlers.add(handler);
+      return () => void messageHandlers.delete(handler);
+    },
+    emitMessage(message) {
+      fake.presentedMessages.push(message);
+      callMessageHandlers(message);
+    },
+    tapNotification: (message) => tapHandlers.forEach((handler) => handler(message)),
+  };
+  return fake;
 }

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ProfileSetupScreen } from '@/features/account';
+import { usePostcardNotifications } from '@/features/postcards';
 import { useSyncTriggers } from '@/features/sync';
 import { SignedInContext, useSessionState } from '@/lib/session/hooks';
 import { OverlayHost } from '@/shared/components/Overlay';
@@ -11,6 +12,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 function SignedInStack(): ReactNode {
   useSyncTriggers();
+  usePostcardNotifications();
   return <Stack screenOptions={{ headerShown: false }} />;
 }
 

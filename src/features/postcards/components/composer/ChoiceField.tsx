@@ -1,0 +1,72 @@
+import { useField, useFormikContext } from 'formik';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type ReactNode, useState } from 'react';
+
+import { BottomSheet } from '@/shared/components/BottomSheet';
+import { FieldFrame } from '@/shared/components/FieldFrame';
+import { Icon } from '@/shared/components/Icon';
+import { Text } from '@/shared/components/Text';
+import { Touchable } from '@/shared/components/Touchable';
+import { strings } from '@/shared/constants/strings';
+import { radius, sizes, spacing } from '@/shared/constants/theme';
+import { createThemedStyles } from '@/shared/theme/createThemedStyles';
+
+import type { Choice } from '../../utils/choices';
+import { ChoiceList } from './ChoiceList';
+
+interface ChoiceFieldProps {
+  name: string;
+  label: string;
+  choices: Choice[];
+  onChange: (value: string) => void;
+}
+
+/** A field of the enclosing Formik form that opens a searchable list. */
+export function ChoiceField({ name, label, choices, onChange }: ChoiceFieldProps): ReactNode {
+  const styles = useStyles();
+  const [{ value }, meta] = useField<string>(name);
+  const error = useFormikContext().submitCount > 0 ? meta.error : undefined;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selectedChoice = choices.find((choice) => choice.value === value);
+  const valueText = selectedChoice?.name ?? strings.postcards.recipient.choose;
+
+  function selectValue(selectedValue: string): void {
+    if (selectedValue !== value) onChange(selectedValue);
+    setIsSheetOpen(false);
+  }
+
+  return (
+    <FieldFrame label={label} error={error}>
+      <Touchable
+        aria-label={`${label}, ${valueText}`}
+        onPress={() => setIsSheetOpen(true)}
+        style={[styles.box, error !== undefined && styles.invalid]}
+      >
+        <Text color={selectedChoice ? 'textPrimary' : 'textSecondary'} style={styles.value}>
+          {valueText}
+        </Text>
+        <Icon icon={ChevronDown} color="textSecondary" />
+      </Touchable>
+      {isSheetOpen && (
+        <BottomSheet title={label} isFullHeight onClose={() => setIsSheetOpen(false)}>
+          <ChoiceList choices={choices} selectedValue={value} onSelect={selectValue} />
+        </BottomSheet>
+      )}
+    </FieldFrame>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  invalid: { borderColor: colors.error },
+  value: { flex: 1, fontSize: 16 },
+}));
