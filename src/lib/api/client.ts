@@ -1,7 +1,7 @@
 import createClient, { type Client } from 'openapi-fetch';
 
 import type { Adapters } from '../adapters/adapters';
-import { NetworkError } from '../errors';
+import { AppError, NetworkError } from '../errors';
 import type { paths } from './schema.generated';
 import { getAuthorizationHeaders, sendRequest, type SessionBinding } from './transport';
 
@@ -25,7 +25,12 @@ export function createApiClient(
 
 /** Returns the response body of an ApiClient call. */
 export async function readData<Data>(call: Promise<{ data?: Data }>): Promise<Data> {
-  const { data } = await call;
+  const { data } = await call.catch((error: unknown) => {
+    // The connection can also break after the headers have arrived.
+    throw error instanceof AppError
+      ? error
+      : new NetworkError(`body is unreadable: ${String(error)}`);
+  });
   if (data === undefined) throw new NetworkError('response body is empty');
   return data;
 }

@@ -3,6 +3,7 @@ import type { Reader, Transaction } from './database';
 /** How far the phone has pulled the server's changes, and when. */
 export interface SyncCheckpoint {
   cursor: number;
+  /** When a pull last reached the end of the changes. */
   pulledAtMs: number | null;
 }
 

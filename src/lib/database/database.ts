@@ -33,11 +33,15 @@ async function runInTransaction<Result>(
   }
 }
 
-async function migrateDatabase(connection: SqliteConnection): Promise<void> {
+/** Runs each script that the database has not run yet, in a transaction of its own. */
+export async function migrateDatabase(
+  connection: SqliteConnection,
+  scripts: readonly string[],
+): Promise<void> {
   const [row] = await connection.execute<{ user_version: number }>('PRAGMA user_version');
-  for (let version = row?.user_version ?? 0; version < MIGRATIONS.length; version += 1) {
+  for (let version = row?.user_version ?? 0; version < scripts.length; version += 1) {
     await runInTransaction(connection, () =>
-      connection.executeScript(`${MIGRATIONS[version]} PRAGMA user_version = ${version + 1};`),
+      connection.executeScript(`${scripts[version]} PRAGMA user_version = ${version + 1};`),
     );
   }
 }
@@ -49,7 +53,7 @@ export async function openDatabase(
 ): Promise<Database> {
   const connection = await sqlite.openDatabase(name);
   await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
-  await migrateDatabase(connection);
+  await migrateDatabase(connection, MIGRATIONS);
   const mutex = new Mutex();
 
   return {

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Adapters } from '../adapters/adapters';
 import type { Database } from '../database/database';
 import { generateId } from '../ids';
-import { listPendingOperations, type PendingOperation } from './pendingOperations';
+import { getOperationKey, listPendingOperations, type PendingOperation } from './pendingOperations';
 import type { OutboxItem } from './types';
 
 export const NO_ATTEMPTS = {
@@ -17,14 +17,27 @@ export const NO_ATTEMPTS = {
 /** The queue of requests to send: one stored item per kind and record, mirrored in `store`. */
 export interface Outbox {
   store: StoreApi<{ items: OutboxItem[] }>;
-  /** Makes the items match the unsynced rows, and resets the items of `editedRecordIds`. */
+  /**
+   * Makes the items match the unsynced rows. With `editedRecordIds` it reads only those records
+   * and their children, and resets the records' own items.
+   */
   reconcileItems(editedRecordIds?: string[]): Promise<void>;
+  /** Makes the items of `recordIds` and their children match their rows, and resets none. */
+  refreshItems(recordIds: string[]): Promise<void>;
   /** Replaces each item with the result of `updateItem`. */
   updateItems(updateItem: (item: OutboxItem) => OutboxItem): Promise<void>;
 }
 
 function sortBySequence(items: OutboxItem[]): OutboxItem[] {
   return items.sort((left, right) => left.sequence - right.sequence);
+}
+
+function filterRelatedItems(items: OutboxItem[], recordIds: string[]): OutboxItem[] {
+  const ids = new Set<string | null>(recordIds);
+  return items.filter(
+    ({ payload }) =>
+      ids.has(payload.recordId) || ids.has(payload.spotId) || ids.has(payload.tripId),
+  );
 }
 
 export async function loadOutbox(
@@ -39,35 +52,42 @@ export async function loadOutbox(
   const store = createStore(() => ({ items: sortBySequence(storedItems) }));
   const mutex = new Mutex();
 
-  function getKey({ kind, payload }: PendingOperation): string {
-    return `${keyPrefix}${kind}/${payload.recordId}`;
+  function getStorageKey(item: OutboxItem): string {
+    return keyPrefix + getOperationKey(item);
   }
 
-  async function replaceItems(items: OutboxItem[]): Promise<void> {
-    const previousItems = new Set(store.getState().items);
-    const remainingKeys = new Set(items.map(getKey));
-    const removedKeys = [...previousItems].map(getKey).filter((key) => !remainingKeys.has(key));
-    const changedItems = items.filter((item) => !previousItems.has(item));
-    if (removedKeys.length + changedItems.length === 0) return;
+  /** Writes only the difference. `store` changes first, so a failed write cannot stall a drain. */
+  async function replaceItems(oldItems: OutboxItem[], newItems: OutboxItem[]): Promise<void> {
+    const outdatedItems = new Set(oldItems);
+    const addedItems = newItems.filter((item) => !outdatedItems.has(item));
+    for (const item of newItems) outdatedItems.delete(item);
+    if (outdatedItems.size + addedItems.length === 0) return;
 
-    store.setState({ items });
+    const keptItems = store.getState().items.filter((item) => !outdatedItems.has(item));
+    store.setState({ items: sortBySequence(keptItems.concat(addedItems)) });
+
+    const addedKeys = new Set(addedItems.map(getStorageKey));
+    const removedKeys = [...outdatedItems].map(getStorageKey).filter((key) => !addedKeys.has(key));
     if (removedKeys.length > 0) await keyValueStore.multiRemove(removedKeys);
-    if (changedItems.length > 0) {
+    if (addedItems.length > 0) {
       await keyValueStore.multiSet(
-        changedItems.map((item) => [getKey(item), JSON.stringify(item)]),
+        addedItems.map((item) => [getStorageKey(item), JSON.stringify(item)]),
       );
     }
   }
 
-  function buildItems(operations: PendingOperation[], editedRecordIds: Set<string>): OutboxItem[] {
-    const { items } = store.getState();
-    const itemsByKey = new Map(items.map((item) => [getKey(item), item]));
-    const nextSequence = (items.at(-1)?.sequence ?? 0) + 1;
+  function buildItems(
+    operations: PendingOperation[],
+    reusableItems: OutboxItem[],
+    resetIds: Set<string>,
+  ): OutboxItem[] {
+    const itemsByKey = new Map(reusableItems.map((item) => [getOperationKey(item), item]));
+    const nextSequence = (store.getState().items.at(-1)?.sequence ?? 0) + 1;
 
     return operations.map((operation, index) => {
       const { payload, isBlocked } = operation;
-      const item = itemsByKey.get(getKey(operation));
-      if (item?.payload.tripId === payload.tripId && !editedRecordIds.has(payload.recordId)) {
+      const item = itemsByKey.get(getOperationKey(operation));
+      if (item?.payload.tripId === payload.tripId && !resetIds.has(payload.recordId)) {
         return item.isBlocked === isBlocked ? item : { ...item, isBlocked };
       }
       const sequence = item?.sequence ?? nextSequence + index;
@@ -75,14 +95,27 @@ export async function loadOutbox(
     });
   }
 
+  function matchItemsToRows(recordIds?: string[], resetIds?: string[]): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const operations = await database.read((reader) => listPendingOperations(reader, recordIds));
+      const { items } = store.getState();
+      // The item of a spot that has just moved to one of `recordIds` still names its former trip.
+      const operationIds = operations.map(({ payload }) => payload.recordId);
+      const oldItems = recordIds
+        ? filterRelatedItems(items, [...recordIds, ...operationIds])
+        : items;
+      await replaceItems(oldItems, buildItems(operations, oldItems, new Set(resetIds)));
+    });
+  }
+
   return {
     store,
-    reconcileItems: (editedRecordIds) =>
-      mutex.runExclusive(async () => {
-        const operations = await database.read(listPendingOperations);
-        await replaceItems(sortBySequence(buildItems(operations, new Set(editedRecordIds))));
-      }),
+    reconcileItems: (editedRecordIds) => matchItemsToRows(editedRecordIds, editedRecordIds),
+    refreshItems: (recordIds) => matchItemsToRows(recordIds),
     updateItems: (updateItem) =>
-      mutex.runExclusive(() => replaceItems(store.getState().items.map(updateItem))),
+      mutex.runExclusive(() => {
+        const { items } = store.getState();
+        return replaceItems(items, items.map(updateItem));
+      }),
   };
 }

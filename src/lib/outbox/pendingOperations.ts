@@ -3,6 +3,8 @@ import type { OutboxItem, OutboxItemKind, OutboxPayload } from './types';
 
 export type PendingOperation = Pick<OutboxItem, 'kind' | 'payload' | 'isBlocked'>;
 
+type OperationRow = OutboxPayload & { kind: OutboxItemKind; isBlocked: number };
+
 const PENDING_OPERATIONS_SQL = `
   SELECT 'upsertTrip' AS kind, id AS recordId, id AS tripId, NULL AS spotId, false AS isBlocked
   FROM trips WHERE is_unsynced = 1
@@ -22,14 +24,30 @@ const PENDING_OPERATIONS_SQL = `
   SELECT 'submitPostcard', id, NULL, NULL, false FROM postcard_drafts WHERE is_sending
 `;
 
-/** Returns one operation for each row that the server has not acknowledged. */
-export async function listPendingOperations(reader: Reader): Promise<PendingOperation[]> {
-  const rows = await reader.execute<OutboxPayload & { kind: OutboxItemKind; isBlocked: number }>(
-    PENDING_OPERATIONS_SQL,
-  );
+const RELATED_OPERATIONS_SQL = `
+  WITH ids AS (SELECT value FROM json_each(?))
+  SELECT * FROM (${PENDING_OPERATIONS_SQL}) WHERE recordId IN ids OR spotId IN ids OR tripId IN ids
+`;
+
+/**
+ * Returns one operation for each row that the server has not acknowledged: of all rows, or only
+ * of `recordIds` and their children.
+ */
+export async function listPendingOperations(
+  reader: Reader,
+  recordIds?: string[],
+): Promise<PendingOperation[]> {
+  const rows = recordIds
+    ? await reader.execute<OperationRow>(RELATED_OPERATIONS_SQL, [JSON.stringify(recordIds)])
+    : await reader.execute<OperationRow>(PENDING_OPERATIONS_SQL);
   return rows.map(({ kind, isBlocked, ...payload }) => ({
     kind,
     payload,
     isBlocked: isBlocked === 1,
   }));
+}
+
+/** The Outbox holds one item per key. */
+export function getOperationKey({ kind, payload }: PendingOperation): string {
+  return `${kind}/${payload.recordId}`;
 }

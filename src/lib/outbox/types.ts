@@ -13,7 +13,7 @@ export interface OutboxItem {
   id: string;
   kind: OutboxItemKind;
   payload: OutboxPayload;
-  /** The position in creation order. */
+  /** Increases in creation order. */
   sequence: number;
   /** The item waits for its trip's creation or for its own media. */
   isBlocked: boolean;

@@ -1,4 +1,5 @@
 import type { ImageSize } from '../adapters/imageProcessor';
+import { addCleanupCandidate } from '../database/mediaRepository';
 import { generateId } from '../ids';
 import { getUserDirectory, type UserScope } from '../session/userScope';
 
@@ -13,8 +14,12 @@ export interface StoredPhoto extends ImageSize {
   mediaKey: string;
 }
 
+export function getPhotoDirectory(userId: string, mediaKey: string): string {
+  return `${getUserDirectory(userId)}/photos/${mediaKey}`;
+}
+
 export function getPhotoPath(userId: string, mediaKey: string, size: PhotoSize): string {
-  return `${getUserDirectory(userId)}/photos/${mediaKey}/${size}.jpg`;
+  return `${getPhotoDirectory(userId, mediaKey)}/${size}.jpg`;
 }
 
 /** Scales a size down, never up, so that its longest edge is at most `maxEdgePx`. */
@@ -26,12 +31,18 @@ export function limitSize({ width, height }: ImageSize, maxEdgePx: number): Imag
   };
 }
 
-/** Compresses the image at `sourceUri` into a file of each PhotoSize, under a new media key. */
+/**
+ * Compresses the image at `sourceUri` into a file of each PhotoSize, under a new media key.
+ * If no spot ever references the key, the files stay until `scope` has closed.
+ */
 export async function storePhoto(scope: UserScope, sourceUri: string): Promise<StoredPhoto> {
   const { files, imageProcessor } = scope.adapters;
   const mediaKey = generateId(scope.adapters);
   const image = await imageProcessor.decodeImage(sourceUri);
   try {
+    await scope.database.write((transaction) =>
+      addCleanupCandidate(transaction, mediaKey, scope.id),
+    );
     for (const size of ['full', 'medium', 'small'] as const) {
       const file = await image.saveJpeg(
         { resize: limitSize(image, MAX_EDGE_PX[size]) },

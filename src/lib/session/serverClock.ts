@@ -1,7 +1,7 @@
 import type { KeyValueStore } from '../adapters/keyValueStore';
 
-// Smaller differences between two measurements are network latency.
-const MIN_OFFSET_CHANGE_MS = 2000;
+// A response's latency makes the measured offset too small, never too large.
+const MAX_LATENCY_MS = 2000;
 
 /** The phone's clock, corrected by its last known offset to the server's. */
 export interface ServerClock {
@@ -15,7 +15,7 @@ export async function loadServerClock(store: KeyValueStore, key: string): Promis
     getTimeMs: () => Date.now() + offsetMs,
     async setServerTime(serverTimeMs) {
       const measuredOffsetMs = serverTimeMs - Date.now();
-      if (Math.abs(measuredOffsetMs - offsetMs) < MIN_OFFSET_CHANGE_MS) return;
+      if (measuredOffsetMs <= offsetMs && measuredOffsetMs > offsetMs - MAX_LATENCY_MS) return;
       offsetMs = measuredOffsetMs;
       await store.setItem(key, String(offsetMs));
     },

@@ -5,6 +5,7 @@ import { type ApiClient, createApiClient } from '../api/client';
 import type { SessionBinding } from '../api/transport';
 import { type Database, openDatabase } from '../database/database';
 import { invalidateTripQueries } from '../database/queryKeys';
+import { generateId } from '../ids';
 import { loadOutbox, type Outbox } from '../outbox/outbox';
 import type { PreferenceStore } from '../preferences/preferenceStore';
 import { loadServerClock, type ServerClock } from './serverClock';
@@ -20,6 +21,8 @@ export interface AppServices {
  * so work that outlives a session can never reach the next user's data.
  */
 export interface UserScope extends AppServices {
+  /** Differs for each start of the app and each sign-in. */
+  id: string;
   userId: string;
   session: SessionBinding;
   api: ApiClient;
@@ -60,7 +63,11 @@ export async function openUserScope(
     token,
     signal: abortController.signal,
     onServerTime: (timeMs) => void clock.setServerTime(timeMs).catch(crashReporter.recordError),
-    onUnauthorized,
+    onUnauthorized() {
+      // Ending the session takes a storage write, during which no further request may start.
+      abortController.abort();
+      onUnauthorized();
+    },
   };
 
   async function close(): Promise<void> {
@@ -69,7 +76,8 @@ export async function openUserScope(
   }
 
   const api = createApiClient(adapters, session);
-  return { ...services, userId, session, api, clock, database, outbox, close };
+  const id = generateId(adapters);
+  return { ...services, id, userId, session, api, clock, database, outbox, close };
 }
 
 /** Deletes the phone's copy of a user's data. The user's scope must be closed. */

@@ -1,13 +1,12 @@
 import type { ApiSchemas } from '@/lib/api/types';
 import type { Transaction } from '@/lib/database/database';
-import { findSpots, listSpots, removeSpots, saveSpots } from '@/lib/database/spotRepository';
+import { findSpots, removeSpots, saveSpots } from '@/lib/database/spotRepository';
 import { findDeletedIds, saveTombstones } from '@/lib/database/tombstoneRepository';
 import { findTrip, removeTrip, saveTrip } from '@/lib/database/tripRepository';
-import { buildTrip } from '@/lib/journal/tripEdits';
 import type { UserScope } from '@/lib/session/userScope';
-import { strings } from '@/shared/constants/strings';
 
 import { mergeSpot, mergeTrip } from '../utils/merging';
+import { recoverNeverSyncedSpots } from './recovery';
 
 export async function applyRemoteTrip(
   transaction: Transaction,
@@ -48,18 +47,7 @@ export async function applyTripDeletion(
   transaction: Transaction,
   tripId: string,
 ): Promise<void> {
-  const trip = await findTrip(transaction, tripId);
-  const spots = await listSpots(transaction, tripId);
-  const neverSyncedSpots = spots.filter((spot) => spot.revision === 0);
-  if (trip && neverSyncedSpots.length > 0) {
-    const title = strings.sync.recoveredTripTitle;
-    const recoveredTrip = buildTrip(scope, { title, timeZone: trip.timeZone });
-    await saveTrip(transaction, recoveredTrip);
-    await saveSpots(
-      transaction,
-      neverSyncedSpots.map((spot) => ({ ...spot, tripId: recoveredTrip.id })),
-    );
-  }
+  await recoverNeverSyncedSpots(scope, transaction, tripId);
   await removeTrip(transaction, tripId);
   await saveTombstones(transaction, 'trip', [tripId], { isUnsynced: false });
 }

@@ -6,6 +6,8 @@ import { submitPostcard } from '@/lib/postcards/submitPostcard';
 import type { UserScope } from '@/lib/session/userScope';
 
 import type { OutboxBatch } from '../types';
+import { ConflictError } from '../utils/retryPolicy';
+import { reportUnexpectedError } from './errorReporting';
 import { applySpotDeletions, applyTripDeletion } from './remoteChanges';
 import { sendSpots } from './sendSpots';
 import { sendTrip } from './sendTrip';
@@ -35,21 +37,17 @@ export async function sendBatch(
   scope: UserScope,
   batch: OutboxBatch,
 ): Promise<Map<string, unknown>> {
-  const [
-    {
-      kind,
-      payload: { tripId },
-    },
-  ] = batch;
+  const [firstItem] = batch;
+  const { tripId } = firstItem.payload;
   const recordIds = batch.map((item) => item.payload.recordId);
   try {
-    if (kind === 'upsertSpot' && tripId) return await sendSpots(scope, tripId, recordIds);
-    await sendItem(scope, batch[0]);
+    if (firstItem.kind === 'upsertSpot' && tripId) return await sendSpots(scope, tripId, recordIds);
+    await sendItem(scope, firstItem);
+    return new Map();
   } catch (error) {
-    if (!tripId || getErrorCode(error) !== 'trip_deleted') {
-      return new Map(recordIds.map((recordId) => [recordId, error]));
-    }
-    await scope.database.write((transaction) => applyTripDeletion(scope, transaction, tripId));
+    reportUnexpectedError(scope, error);
+    const isTripDeleted = tripId !== null && getErrorCode(error) === 'trip_deleted';
+    const itemError = isTripDeleted ? new ConflictError('trip_deleted', tripId) : error;
+    return new Map(recordIds.map((recordId) => [recordId, itemError]));
   }
-  return new Map();
 }

@@ -4,6 +4,7 @@ import { getErrorCode } from '@/lib/errors';
 import type { UserScope } from '@/lib/session/userScope';
 
 import { restampFutureGroups } from '../utils/merging';
+import { ConflictError } from '../utils/retryPolicy';
 import { applyRemoteTrip } from './remoteChanges';
 
 export async function sendTrip({ api, clock, database }: UserScope, tripId: string): Promise<void> {
@@ -16,10 +17,11 @@ export async function sendTrip({ api, clock, database }: UserScope, tripId: stri
     await database.write((transaction) => applyRemoteTrip(transaction, remote));
   } catch (error) {
     if (getErrorCode(error) !== 'clock_skew') throw error;
-    // The response has corrected the clock. The row stays unsynced, so the drain resends it.
+    // The response has corrected the clock.
     await database.write(async (transaction) => {
       const trip = await findTrip(transaction, tripId);
       if (trip) await saveTrip(transaction, restampFutureGroups(trip, clock.getTimeMs()));
     });
+    throw new ConflictError('clock_skew', tripId);
   }
 }

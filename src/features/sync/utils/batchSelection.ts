@@ -1,7 +1,9 @@
 import { MAX_SPOTS_PER_REQUEST } from '@/lib/limits';
+import { getOperationKey } from '@/lib/outbox/pendingOperations';
 import type { OutboxItem } from '@/lib/outbox/types';
 
 import type { OutboxBatch } from '../types';
+import { getRemainingBackoffMs } from './retryPolicy';
 
 const MAX_ACTIVE_REQUESTS = 4;
 // One request stays free, so that an edit such as going private never waits behind photos.
@@ -20,15 +22,14 @@ export function selectNextBatch(
 ): OutboxBatch | null {
   if (activeBatches.length >= MAX_ACTIVE_REQUESTS) return null;
   const activeItems = activeBatches.flat();
+  const activeKeys = new Set(activeItems.map(getOperationKey));
   const activeUploadCount = activeItems.filter((item) => item.kind === 'uploadMedia').length;
   const canStartUpload = canUploadMedia && activeUploadCount < MAX_ACTIVE_UPLOADS;
 
-  function isReady({ kind, payload, isBlocked, nextAttemptAt }: OutboxItem): boolean {
-    if (isBlocked || nextAttemptAt === null || nextAttemptAt > nowMs) return false;
-    if (kind === 'uploadMedia' && !canStartUpload) return false;
-    return !activeItems.some(
-      (active) => active.kind === kind && active.payload.recordId === payload.recordId,
-    );
+  function isReady(item: OutboxItem): boolean {
+    if (item.isBlocked || getRemainingBackoffMs(item, nowMs) > 0) return false;
+    if (item.kind === 'uploadMedia' && !canStartUpload) return false;
+    return !activeKeys.has(getOperationKey(item));
   }
 
   const [first, ...others] = items.filter(isReady);
