@@ -1,1 +1,2 @@
 export { ShareSheet } from './components/ShareSheet';
+export { HomeAreaScreen } from './screens/HomeAreaScreen';

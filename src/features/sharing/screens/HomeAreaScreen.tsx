@@ -1,0 +1,102 @@
+import Eye from 'lucide-react-native/icons/eye';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { LocationChoices } from '@/features/spots';
+import type { Position } from '@/lib/geometry';
+import { useUser } from '@/lib/session/hooks';
+import { useUpdateProfile } from '@/lib/session/useUpdateProfile';
+import { Banner } from '@/shared/components/Banner';
+import { Card } from '@/shared/components/Card';
+import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { ListRow } from '@/shared/components/ListRow';
+import { NavigationBar } from '@/shared/components/NavigationBar';
+import { Screen } from '@/shared/components/Screen';
+import { Text } from '@/shared/components/Text';
+import { strings } from '@/shared/constants/strings';
+import { spacing } from '@/shared/constants/theme';
+import { useErrorToast } from '@/shared/hooks/useErrorToast';
+import { useIsOnline } from '@/shared/hooks/useIsOnline';
+import { playSuccessHaptic } from '@/shared/utils/haptics';
+
+import { HomeAreaIllustration } from '../components/HomeAreaIllustration';
+import { ProgressNotice } from '../components/ProgressNotice';
+import { useHomeAreaOffer } from '../hooks/useHomeAreaOffer';
+
+const homeAreaStrings = strings.sharing.homeArea;
+
+export function HomeAreaScreen(): ReactNode {
+  const { hasHomeArea } = useUser();
+  const isOnline = useIsOnline();
+  const updateProfile = useUpdateProfile();
+  const showError = useErrorToast();
+  const { dismissOffer } = useHomeAreaOffer();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const { title, message, choicesLabel } = hasHomeArea ? homeAreaStrings.on : homeAreaStrings.off;
+  const closeConfirmation = (): void => setIsConfirmingRemoval(false);
+
+  function handleSaved(): void {
+    dismissOffer();
+    playSuccessHaptic();
+    toast.success(homeAreaStrings.saved);
+  }
+
+  function saveHomeArea(homeArea: Position): void {
+    updateProfile.mutateAsync({ homeArea }).then(handleSaved, showError);
+  }
+
+  function removeHomeArea(): void {
+    updateProfile.mutateAsync({ homeArea: null }).then(closeConfirmation, showError);
+  }
+
+  function renderChoices(): ReactNode {
+    if (!isOnline) return <Banner icon={WifiOff} message={homeAreaStrings.offline} />;
+    if (updateProfile.isPending) return <ProgressNotice message={homeAreaStrings.saving} />;
+    return <LocationChoices onSelect={saveHomeArea} />;
+  }
+
+  return (
+    <Screen isScrollable header={<NavigationBar title={homeAreaStrings.title} />}>
+      <HomeAreaIllustration isHidden={hasHomeArea} />
+      <View style={styles.intro}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text color="textSecondary">{message}</Text>
+        <Text color="textSecondary">{homeAreaStrings.note}</Text>
+      </View>
+      <Card style={styles.choices}>
+        <Text variant="label">{choicesLabel}</Text>
+        {renderChoices()}
+      </Card>
+      {hasHomeArea && isOnline && (
+        <Card>
+          <ListRow
+            icon={Eye}
+            label={homeAreaStrings.removal.action}
+            isDestructive
+            onPress={() => setIsConfirmingRemoval(true)}
+          />
+        </Card>
+      )}
+      {isConfirmingRemoval && (
+        <ConfirmSheet
+          title={homeAreaStrings.removal.title}
+          message={homeAreaStrings.removal.message}
+          confirmLabel={homeAreaStrings.removal.confirm}
+          isDestructive
+          isBusy={updateProfile.isPending}
+          onConfirm={removeHomeArea}
+          onClose={closeConfirmation}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: spacing.sm },
+  choices: { gap: spacing.sm, padding: spacing.lg },
+});
