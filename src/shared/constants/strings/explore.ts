@@ -1,1 +1,82 @@
-export const exploreStrings = {};
+import { formatCount } from '../../utils/numberFormat';
+
+export const exploreStrings = {
+  title: 'Explore',
+  searchLabel: 'Search a city or country',
+  sorts: { newest: 'Newest', most_saved: 'Most saved' },
+  goToExplore: 'Go to Explore',
+  byAuthor: (name: string) => `by ${name}`,
+  empty: {
+    title: 'Nothing to explore yet',
+    message: 'Trips appear here when other travellers make them public.',
+  },
+  noMatch: {
+    title: (searchText: string) => `No trips found for “${searchText}”`,
+    message: 'Check the spelling, or try a larger city or the country.',
+  },
+  offline: 'You’re offline. Showing what you loaded earlier.',
+  refreshFailed: 'We couldn’t check for anything new.',
+  nextPageFailed: 'We couldn’t load more trips.',
+  saved: {
+    title: 'Saved',
+    emptyTitle: 'Save trips from Explore',
+    emptyMessage: 'They’ll wait for you here, and the ones you’ve opened can be read offline.',
+  },
+  saving: {
+    save: 'Save',
+    saved: 'Saved',
+    saveTrip: (tripTitle: string) => `Save ${tripTitle}`,
+    unsaveTrip: (tripTitle: string) => `Remove ${tripTitle} from Saved`,
+    count: (count: number) => formatCount(count, 'save', 'saves'),
+    removed: 'Removed from Saved',
+    undo: 'Undo',
+  },
+  trip: {
+    unavailableTitle: 'This trip isn’t available',
+    unavailableMessage: 'It may have been made private or deleted, or its link may have changed.',
+    seeAuthorTrips: 'See their trips',
+    ownTrip: 'This is your trip, as other people see it.',
+    editOwnTrip: 'Edit',
+    share: 'Share',
+    emptyTitle: 'No spots yet',
+    emptyMessage: 'Photos will appear here as they’re added.',
+    openInMaps: 'Open in Maps',
+    noMapsApp: 'There’s no maps app on this phone to open it in.',
+  },
+  author: {
+    title: 'Traveller',
+    emptyTitle: 'No public trips yet',
+    missingTitle: 'This traveller isn’t on Waypost',
+  },
+  report: {
+    action: 'Report this trip',
+    title: 'What’s wrong with this trip?',
+    reasons: {
+      spam: 'Spam or advertising',
+      inappropriate: 'Sexual, violent or hateful content',
+      harassment: 'Harassment or bullying',
+      privacy: 'It invades someone’s privacy',
+      copyright: 'Photos used without permission',
+      other: 'Something else',
+    },
+    detailsLabel: 'Anything we should know? (optional)',
+    detailsHint: 'The traveller won’t be told who reported their trip.',
+    submit: 'Send report',
+    done: 'Thank you. We’ll look into it.',
+  },
+  blocking: {
+    action: (name: string) => `Block ${name}`,
+    title: (name: string) => `Block ${name}?`,
+    message:
+      'You won’t see their trips in Explore or Saved. They won’t be told, and you can unblock them in Settings.',
+    confirm: 'Block',
+    done: (name: string) => `${name} is blocked`,
+    blockedTitle: 'You’ve blocked this traveller',
+    blockedMessage: 'Unblock them to see their trips again.',
+    unblock: 'Unblock',
+    unblockUser: (name: string) => `Unblock ${name}`,
+    listTitle: 'Blocked travellers',
+    emptyTitle: 'You haven’t blocked anyone',
+    emptyMessage: 'To stop seeing a traveller’s trips, open one of them and tap More.',
+  },
+};

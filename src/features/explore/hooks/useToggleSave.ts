@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import { toast } from 'sonner-native';
+
+import { useUserScope } from '@/lib/session/hooks';
+import { strings } from '@/shared/constants/strings';
+import { useErrorToast } from '@/shared/hooks/useErrorToast';
+import { playSuccessHaptic } from '@/shared/utils/haptics';
+
+import { setSaveState } from '../services/loadedListings';
+import { sendSaveState } from '../services/publicTrips';
+import { exploreQueryKeys } from '../services/queryKeys';
+import type { SaveableTrip, SaveState } from '../types';
+import { reloadSavedTrips } from './useTripLists';
+
+function invertSaveState({ isSaved, saveCount }: SaveState): SaveState {
+  return { isSaved: !isSaved, saveCount: saveCount + (isSaved ? -1 : 1) };
+}
+
+/** Returns a handler that saves or unsaves `trip` optimistically, and rolls back on failure. */
+export function useToggleSave(trip: SaveableTrip): () => void {
+  const scope = useUserScope();
+  const showError = useErrorToast();
+  const { shareSlug } = trip;
+  const mutationKey = ['saveTrip', shareSlug];
+
+  const { mutate } = useMutation({
+    mutationKey,
+    // Mutations with one scope id are sent in order, so the last tap wins on the server.
+    scope: { id: `saveTrip/${shareSlug}` },
+    mutationFn: (requestedState: SaveState) => sendSaveState(scope, shareSlug, requestedState),
+    onMutate: (requestedState) => setSaveState(scope, shareSlug, requestedState),
+    onSettled: (confirmedState, error, requestedState) => {
+      const isSuperseded = scope.queryClient.isMutating({ mutationKey }) > 1;
+      if (isSuperseded || scope.session.signal.aborted) return;
+      setSaveState(scope, shareSlug, confirmedState ?? invertSaveState(requestedState));
+      if (error) {
+        showError(error);
+        void scope.queryClient.invalidateQueries({ queryKey: exploreQueryKeys.persisted });
+      } else {
+        void reloadSavedTrips(scope);
+      }
+    },
+  });
+
+  return function toggleSave() {
+    const requestedState = invertSaveState(trip);
+    mutate(requestedState);
+    if (requestedState.isSaved) return playSuccessHaptic();
+
+    const toastId = toast(strings.explore.saving.removed, {
+      action: {
+        label: strings.explore.saving.undo,
+        onClick: () => {
+          toast.dismiss(toastId);
+          mutate(invertSaveState(requestedState));
+        },
+      },
+    });
+  };
+}

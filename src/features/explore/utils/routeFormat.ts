@@ -1,0 +1,4 @@
+/** Tokyo → Nikko → Kyoto */
+export function formatRoute(placeNames: string[]): string {
+  return placeNames.join(' → ');
+}
