@@ -2,17 +2,15 @@ import { Image } from 'expo-image';
 import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Camera, ViewfinderProps } from '@/lib/adapters/camera';
+import type { Camera, CameraSettings, ViewfinderProps } from '@/lib/adapters/camera';
 
 import { drawCameraScene } from './cameraScene';
 import { createFakePermission, type FakePermission } from './permission';
 
-type CaptureSettings = Pick<ViewfinderProps, 'facing' | 'flashMode'>;
-
 export interface FakeCamera extends Camera {
   permission: FakePermission;
   /** The settings of each photo taken. */
-  captures: CaptureSettings[];
+  captures: CameraSettings[];
   /** When false, a viewfinder fails to start. */
   isAvailable: boolean;
 }

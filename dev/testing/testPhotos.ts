@@ -44,11 +44,11 @@ function buildGpsTags({ position, gpsRationals }: TestPhotoOptions): Record<numb
   };
 }
 
-/** Returns the data URI of a grey JPEG with an EXIF segment. */
-export function buildExifJpegUri(options: TestPhotoOptions): string {
-  const { takenAt, modificationOffset, orientation, size = { width: 64, height: 48 } } = options;
-  const exif = piexif.dump({
-    '0th': { [ImageIFD.Orientation]: orientation ?? 1 },
+/** Returns the `Exif\0\0` header and the TIFF data, as a binary string. */
+export function buildExifPayload(options: TestPhotoOptions): string {
+  const { takenAt, modificationOffset, orientation = 1 } = options;
+  return piexif.dump({
+    '0th': { [ImageIFD.Orientation]: orientation },
     Exif: omitUndefined({
       [ExifIFD.DateTimeOriginal]: takenAt?.slice(0, 19).replace(/-/g, ':').replace('T', ' '),
       [OFFSET_TIME_ORIGINAL_TAG]: takenAt?.slice(19) || undefined,
@@ -56,7 +56,12 @@ export function buildExifJpegUri(options: TestPhotoOptions): string {
     }),
     GPS: buildGpsTags(options),
   });
-  return piexif.insert(exif, buildJpegDataUri(buildGreyJpeg(size)));
+}
+
+/** Returns the data URI of a grey JPEG with an EXIF segment. */
+export function buildExifJpegUri(options: TestPhotoOptions): string {
+  const jpeg = buildGreyJpeg(options.size ?? { width: 64, height: 48 });
+  return piexif.insert(buildExifPayload(options), buildJpegDataUri(jpeg));
 }
 
 /** Returns a photo for the fake library, which indexes it by its EXIF time and position. */

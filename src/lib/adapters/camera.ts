@@ -10,10 +10,13 @@ export interface ViewfinderHandle {
   takePhoto(): Promise<string>;
 }
 
-export interface ViewfinderProps {
-  ref: Ref<ViewfinderHandle>;
+export interface CameraSettings {
   facing: CameraFacing;
   flashMode: FlashMode;
+}
+
+export interface ViewfinderProps extends CameraSettings {
+  ref: Ref<ViewfinderHandle>;
   onReady: () => void;
   /** The camera did not start, for example because another app holds it. */
   onError: () => void;

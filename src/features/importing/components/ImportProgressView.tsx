@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { ProgressBar } from '@/shared/components/ProgressBar';
+import { Screen } from '@/shared/components/Screen';
+import { ScrollArea } from '@/shared/components/ScrollArea';
+import { strings } from '@/shared/constants/strings';
+import { useBackButton } from '@/shared/hooks/useBackButton';
+
+import type { ImportProgress } from '../types';
+
+const texts = strings.importing.progress;
+
+interface ImportProgressViewProps {
+  title: string;
+  progress: ImportProgress;
+  onStop: () => void;
+}
+
+export function ImportProgressView({
+  title,
+  progress,
+  onStop,
+}: ImportProgressViewProps): ReactNode {
+  const { completedCount, totalCount } = progress;
+  useBackButton(onStop);
+  return (
+    <Screen footer={<Button label={texts.stop} variant="secondary" onPress={onStop} />}>
+      <ScrollArea>
+        <EmptyState title={title} message={texts.count(completedCount, totalCount)}>
+          <ProgressBar label={title} fraction={completedCount / Math.max(totalCount, 1)} />
+        </EmptyState>
+      </ScrollArea>
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export const MAX_PHOTOS_PER_IMPORT = 50;
