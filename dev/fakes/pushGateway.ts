@@ -12,12 +12,14 @@ export interface FakePushGateway extends PushGateway {
   permissionRequestCount: number;
   /** Delivers a "mailed" or "failed" message without the server. */
   emitMessage(message: PushMessage): void;
+  /** While the app is not running, the tap is delivered once it has started. */
   tapNotification(message: PushMessage): void;
 }
 
 export function createFakePushGateway(): FakePushGateway {
   const messageHandlers = new Set<PushMessageHandler>();
   const tapHandlers = new Set<PushMessageHandler>();
+  let pendingTap: PushMessage | null = null;
   const notifier: LocalNotifier = {
     async requestPermission() {
       fake.permissionRequestCount += 1;
@@ -29,6 +31,8 @@ export function createFakePushGateway(): FakePushGateway {
     },
     onTap(handler) {
       tapHandlers.add(handler);
+      if (pendingTap) handler(pendingTap);
+      pendingTap = null;
       return () => void tapHandlers.delete(handler);
     },
   };
@@ -51,7 +55,10 @@ export function createFakePushGateway(): FakePushGateway {
       fake.presentedMessages.push(message);
       callMessageHandlers(message);
     },
-    tapNotification: (message) => tapHandlers.forEach((handler) => handler(message)),
+    tapNotification(message) {
+      if (tapHandlers.size === 0) pendingTap = message;
+      tapHandlers.forEach((handler) => handler(message));
+    },
   };
   return fake;
 }

@@ -39,6 +39,10 @@ async function continueTo(app: PreviewApp, text: string): Promise<void> {
   await app.waitForText(text);
 }
 
+async function continueFromMessageToConfirm(app: PreviewApp): Promise<void> {
+  for (const text of ['Full name', 'Printed at', 'Ready to post?']) await continueTo(app, text);
+}
+
 test('first postcard', async ({ app, page }) => {
   const { account } = await createSender(app, Array(8).fill({}));
   await app.open('/postcards', account);
@@ -141,6 +145,44 @@ test('orders while they load, then fail', async ({ app, page }) => {
   await app.press('New postcard');
   await app.waitForText('No photos yet');
   await app.capture('postcard-picker-empty');
+});
+
+test('resending a cancelled order that cannot be sent', async ({ app, page }) => {
+  const { account, spotIds } = await createSender(app, [{}, {}]);
+  const [deletedSpotId = '', spotId = ''] = spotIds;
+  const { id } = await createServerPostcard(account, { spotId: deletedSpotId });
+  await account.api.POST('/postcards/{id}/cancel', { params: { path: { id } } });
+  await account.api.DELETE('/spots/{id}', { params: { path: { id: deletedSpotId } } });
+  await app.open('/postcards', account);
+  await app.waitForText('Cancelled');
+  await page.evaluate((message) => window.waypostFakes.pushGateway.emitMessage(message), {
+    id: 1,
+    userId: account.user.id,
+    kind: 'mailed' as const,
+    postcardId: id,
+    title: 'Postcard mailed',
+    body: 'Your postcard to Camille Martin is in the post.',
+  });
+  await app.capture('postcard-notification');
+
+  await app.press('Edit and resend');
+  await app.waitForText('This photo has been deleted');
+  await app.capture('postcard-photo-deleted');
+  await app.press('Change photo');
+  await app.capture('postcard-photo-change');
+  await app.press(/^Photo 1,/);
+  await continueTo(app, 'Your message');
+  await app.fillField('Your message', 'Hello \u{10FFFD}');
+  await continueFromMessageToConfirm(app);
+  await app.press('Confirm and send');
+  await app.waitForText('We can’t print');
+  await app.capture('postcard-message-rejected');
+
+  for (let count = 0; count < 10; count += 1) await createServerPostcard(account, { spotId });
+  await app.fillField('Your message', 'Hello');
+  await continueFromMessageToConfirm(app);
+  await app.waitForText('No postcards left');
+  await app.capture('postcard-confirm-quota');
 });
 
 const PRINT_SAMPLES = [

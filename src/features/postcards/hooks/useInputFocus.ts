@@ -1,6 +1,7 @@
 import { useFormikContext } from 'formik';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { TextInput } from 'react-native';
+import { toast } from 'sonner-native';
 
 import type { TextFieldProps } from '@/shared/components/TextField';
 
@@ -16,11 +17,15 @@ type FocusProps = Pick<
 export function useInputFocus(
   fieldNames: string[],
 ): (name: string) => FocusProps & { name: string } {
-  const { errors, isSubmitting, submitCount } = useFormikContext<Record<string, unknown>>();
+  const { errors, isSubmitting, submitCount } = useFormikContext<Record<string, string>>();
   const [inputsByName] = useState(() => new Map<string | undefined, TextInput | null>());
 
   const focusFirstInvalidInput = useEffectEvent(() => {
-    inputsByName.get(fieldNames.find((name) => errors[name]))?.focus();
+    const invalidInput = inputsByName.get(fieldNames.find((name) => errors[name]));
+    const [firstError] = Object.values(errors);
+    if (invalidInput) invalidInput.focus();
+    // A ChoiceField cannot take the focus, and its error may be scrolled out of view.
+    else if (firstError) toast.error(firstError);
   });
   useEffect(() => {
     if (submitCount > 0 && !isSubmitting) focusFirstInvalidInput();

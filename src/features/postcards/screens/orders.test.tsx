@@ -37,6 +37,41 @@ test('a mailed order raises a notification that opens it', async () => {
   expect(screen.getByRole('heading', { name: 'To Ada Lovelace' })).toBeOnTheScreen();
 });
 
+test('a tap that starts the app opens the order', async () => {
+  const { phone, account, spotId } = await createSenderPhone();
+  const postcard = await createServerPostcard(account, { spotId });
+  phone.pushGateway.tapNotification({ userId: account.user.id, postcardId: postcard.id });
+
+  renderApp(phone);
+
+  expect(await screen.findByRole('heading', { name: 'To Ada Lovelace' })).toBeOnTheScreen();
+});
+
+test('the open app polls for notifications when it reconnects', async () => {
+  const { phone, runtime, postcard } = await openListWithOrder();
+  await runBackgroundTask(runtime);
+  phone.connectivity.setConnectionType('none');
+  await setPartnerStatus(testServer, postcard.id, 'mailed');
+
+  phone.connectivity.setConnectionType('wifi');
+
+  expect(
+    await screen.findByText('Your postcard to Ada Lovelace is in the post.'),
+  ).toBeOnTheScreen();
+});
+
+test('a draft can be deleted from the list', async () => {
+  const { phone, stopApp } = await openDraftAtStep('Photo');
+  await stopApp();
+  renderApp(phone, '/postcards');
+
+  await press('Delete draft');
+  await screen.findByText('Delete this draft?');
+  await press('Delete draft');
+
+  expect(await screen.findByText('No postcards yet')).toBeOnTheScreen();
+});
+
 test('a message that arrives in the foreground shows a toast', async () => {
   const { phone, account, postcard } = await openListWithOrder();
   await screen.findByLabelText('Status: Submitted');

@@ -32,15 +32,20 @@ export function listRegionChoices({ choices, isRequired }: RegionRules): Choice[
   return isRequired ? regions : [noRegion, ...regions];
 }
 
-/** Returns the choices with a name or value that contains `query`, exact matches first. */
+/** Returns 0 for an exact match, 1 for a name prefix, 2 for any substring, and -1 for no match. */
+function getMatchRank({ value, name, aliases }: Choice, searchText: string): number {
+  const terms = [value, name, ...aliases].map(normalizeSearchText);
+  if (terms.includes(searchText)) return 0;
+  if (normalizeSearchText(name).startsWith(searchText)) return 1;
+  return terms.some((term) => term.includes(searchText)) ? 2 : -1;
+}
+
+/** Returns the choices that match `query`, best match first. */
 export function searchChoices(choices: Choice[], query: string): Choice[] {
   const searchText = normalizeSearchText(query);
-  const exactMatches: Choice[] = [];
-  const partialMatches: Choice[] = [];
-  for (const choice of choices) {
-    const terms = [choice.value, choice.name, ...choice.aliases].map(normalizeSearchText);
-    if (terms.includes(searchText)) exactMatches.push(choice);
-    else if (terms.some((term) => term.includes(searchText))) partialMatches.push(choice);
-  }
-  return [...exactMatches, ...partialMatches];
+  return choices
+    .map((choice) => ({ choice, rank: getMatchRank(choice, searchText) }))
+    .filter(({ rank }) => rank >= 0)
+    .sort((left, right) => left.rank - right.rank)
+    .map(({ choice }) => choice);
 }

@@ -24,7 +24,9 @@ import { CardFront } from '../card/CardFront';
 // Below the distance at which the surrounding ScrollView would take the gesture.
 const MIN_DRAG_DISTANCE = 2;
 const MIN_MOVABLE_OVERFLOW_PT = 1;
-const MAX_WINDOW_HEIGHT_FRACTION = 0.38;
+// The header, the controls and the footer, which should fit the window together with the card.
+const SURROUNDING_HEIGHT = 430;
+const MIN_CARD_HEIGHT = 200;
 
 interface PhotoPositionerProps {
   card: PrintedCard;
@@ -35,7 +37,7 @@ interface PhotoPositionerProps {
 /** The card's front, whose photo moves along its cropped axis by a drag or by three chips. */
 export function PhotoPositioner({ card, photoSize, onChange }: PhotoPositionerProps): ReactNode {
   const front = cardGeometry.front[card.orientation];
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
+  const maxHeight = Math.max(MIN_CARD_HEIGHT, useWindowDimensions().height - SURROUNDING_HEIGHT);
   const scale = Math.min(useCardScale(), maxHeight / front.height);
   const { width, height, focusField, overflow } = getCoverLayout(
     photoSize,
