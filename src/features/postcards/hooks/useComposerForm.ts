@@ -6,17 +6,10 @@ import { createFormValidator } from '@/shared/utils/validation';
 
 import { createStepSchema } from '../schema';
 import type { ComposerStep } from '../types';
+import { getAdjacentStep } from '../utils/composerSteps';
 import { getRejectedFieldErrors, getRemainingRejection } from '../utils/rejections';
 import { useAddressRules } from './useAddressRules';
 import { useUpdateDraft } from './useDrafts';
-
-export const COMPOSER_STEPS: ComposerStep[] = [
-  'photo',
-  'message',
-  'recipient',
-  'preview',
-  'confirm',
-];
 
 export interface ComposerOptions {
   draftId: string;
@@ -31,10 +24,6 @@ interface ComposerForm {
   form: FormikContextType<PostcardContent>;
   step: ComposerStep;
   openPreviousStep: () => void;
-}
-
-function getAdjacentStep(step: ComposerStep, offset: 1 | -1): ComposerStep {
-  return COMPOSER_STEPS[COMPOSER_STEPS.indexOf(step) + offset] ?? step;
 }
 
 /** One form for all steps, which stores the draft after each change. */

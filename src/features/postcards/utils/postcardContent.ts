@@ -4,7 +4,7 @@ import type { Postcard, PostcardContent } from '@/lib/postcards/types';
 import { getClockTimeMs } from '@/lib/time/spotTime';
 
 import type { PrintedCard } from '../types';
-import { pickRecipient } from './recipients';
+import { BLANK_RECIPIENT, pickRecipient } from './recipients';
 
 type PhotoFields = Pick<PostcardContent, 'spotId' | 'orientation' | 'focusX' | 'focusY'>;
 
@@ -19,12 +19,7 @@ export function buildBlankContent(spot: Spot, countryCode: string): PostcardCont
     ...buildPhotoFields(spot),
     layout: 'framed',
     message: '',
-    recipientName: '',
-    line1: '',
-    line2: '',
-    city: '',
-    region: '',
-    postalCode: '',
+    ...BLANK_RECIPIENT,
     countryCode,
   };
 }

@@ -5,6 +5,16 @@ import type { AddressRules, Recipient } from '../types';
 
 const PLACEHOLDER = /([ ,/-]*)\{(\w+)\}/g;
 
+export const BLANK_RECIPIENT: Recipient = {
+  recipientName: '',
+  line1: '',
+  line2: '',
+  city: '',
+  region: '',
+  postalCode: '',
+  countryCode: '',
+};
+
 export function pickRecipient(source: Recipient): Recipient {
   const { recipientName, line1, line2, city, region, postalCode, countryCode } = source;
   return { recipientName, line1, line2, city, region, postalCode, countryCode };

@@ -2,6 +2,8 @@ import type { PostcardContent, PostcardDraft, PostcardRejection } from '@/lib/po
 import { strings } from '@/shared/constants/strings';
 
 import type { ComposerStep } from '../types';
+import { COMPOSER_STEPS } from './composerSteps';
+import { BLANK_RECIPIENT } from './recipients';
 
 /** Returns the draft's rejection reduced to the fields that `content` leaves unchanged, if any. */
 export function getRemainingRejection(
@@ -24,14 +26,15 @@ function getFieldMessage(reason: string): string {
 }
 
 /** Returns the step with the input of `field`, or Confirm for a field that has no input. */
-function getFieldStep(field: string | undefined): ComposerStep {
-  if (field === undefined || field === 'spotId') return 'confirm';
-  return field === 'message' ? 'message' : 'recipient';
+function getFieldStep(field: string): ComposerStep {
+  if (field === 'message') return 'message';
+  return field in BLANK_RECIPIENT ? 'recipient' : 'confirm';
 }
 
 /** Returns the step that shows the first problem of `rejection`. */
 export function getRejectedStep({ fields }: PostcardRejection): ComposerStep {
-  return getFieldStep(fields.message ? 'message' : Object.keys(fields)[0]);
+  const rejectedSteps = Object.keys(fields).map(getFieldStep);
+  return COMPOSER_STEPS.find((step) => rejectedSteps.includes(step)) ?? 'confirm';
 }
 
 /** Returns the form errors that `rejection` puts on the inputs of `step`. */

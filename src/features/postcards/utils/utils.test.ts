@@ -6,7 +6,7 @@ import { listCountryChoices, searchChoices } from './choices';
 import { applyPostalCodeMask } from './postalCodes';
 import { buildDraftCard } from './postcardContent';
 import { formatAddressLines, listEarlierRecipients } from './recipients';
-import { getRemainingRejection } from './rejections';
+import { getRejectedStep, getRemainingRejection } from './rejections';
 
 test.each([
   ['1100148', '9999-999', '1100-148'],
@@ -59,6 +59,15 @@ test('an edit clears the rejection of the edited field only', () => {
   const { fields } = getRemainingRejection(draft, { ...SAMPLE_CONTENT, city: 'Bath' });
 
   expect(fields).toEqual({ line1: 'invalid' });
+});
+
+test.each([
+  [{ city: 'required', message: 'too_many_lines:30' }, 'message'],
+  [{ postalCode: 'invalid' }, 'recipient'],
+  [{ focusX: 'invalid' }, 'confirm'],
+  [{}, 'confirm'],
+])('a rejection of %j opens the %s step', (fields, expectedStep) => {
+  expect(getRejectedStep({ code: 'invalid_postcard', fields })).toBe(expectedStep);
 });
 
 test('a panorama moves horizontally by its cropped length', () => {

@@ -7,8 +7,8 @@ import { NavigationBar } from '@/shared/components/NavigationBar';
 import { strings } from '@/shared/constants/strings';
 import { spacing } from '@/shared/constants/theme';
 
-import { COMPOSER_STEPS } from '../../hooks/useComposerForm';
 import type { ComposerStep } from '../../types';
+import { COMPOSER_STEPS } from '../../utils/composerSteps';
 import { SegmentBar } from '../SegmentBar';
 
 interface ComposerHeaderProps {
