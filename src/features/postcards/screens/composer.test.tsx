@@ -81,6 +81,22 @@ describe('recipient', () => {
   });
 });
 
+test('a postcard started from a trip ends on the order list', async () => {
+  const { phone, account, tripId, spotId } = await createSenderPhone();
+  await createServerPostcard(account, { spotId });
+  renderApp(phone, `/trips/${tripId}`);
+
+  await press(/postcard/i);
+  await press(/^Photo 1,/);
+  await continueSteps('Photo', 'Recipient');
+  await press('Ada Lovelace, Bristol');
+  await continueSteps('Recipient', 'Confirm');
+  await press('Confirm and send');
+  await press('See my postcards');
+
+  await waitFor(() => expect(screen.getAllByLabelText('Status: Submitted')).toHaveLength(2));
+});
+
 test('a draft survives a restart', async () => {
   const { phone, spotId } = await createSenderPhone();
   const { stopApp } = renderApp(phone, `/postcards/new?spotId=${spotId}`);
