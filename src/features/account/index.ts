@@ -1,1 +1,3 @@
+export { DeleteAccountSheet } from './components/DeleteAccountSheet';
+export { SignOutSheet } from './components/SignOutSheet';
 export { ProfileSetupScreen } from './screens/ProfileSetupScreen';

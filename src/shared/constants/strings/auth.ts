@@ -1,14 +1,26 @@
+import { formatCount } from '../../utils/numberFormat';
+
 export const authStrings = {
   tagline: 'Your photos, turned into a journey you can map, share and post.',
   continueWithEmail: 'Continue with e-mail',
+  continueWithFacebook: 'Continue with Facebook',
   privacyNote: 'Trips are private until you share them.',
   sessionExpired: 'Please sign in again. Your trips are safe on this phone.',
+  offline: 'You’re offline. Connect to sign in.',
+  providers: { email: 'E-mail', passkey: 'Passkey', facebook: 'Facebook' },
+  passkey: {
+    title: 'Use a passkey',
+    message: 'A passkey signs you in with your face, fingerprint or screen lock.',
+    signIn: 'Sign in with my passkey',
+    signUp: 'Create a new account',
+  },
   email: {
     title: 'What’s your e-mail?',
     message: 'We’ll send you a six-digit code. There’s no password to remember.',
     label: 'E-mail address',
     placeholder: 'you@example.com',
     invalid: 'Enter an e-mail address, such as you@example.com.',
+    undeliverable: 'We can’t send e-mail to that address. Check it for typos.',
     submit: 'Send code',
   },
   code: {
@@ -17,12 +29,45 @@ export const authStrings = {
     label: 'Six-digit code',
     invalid: 'Enter the six digits from the e-mail.',
     submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: (seconds: number) =>
+      `You can ask for a new code in ${formatCount(seconds, 'second', 'seconds')}.`,
+    resent: 'We’ve sent a new code',
+  },
+  methods: {
+    title: 'Sign-in methods',
+    message: 'Each of these opens this account. Add a second one, so that you’re never locked out.',
+    count: (count: number) => formatCount(count, 'method', 'methods'),
+    currentSection: 'Your methods',
+    addSection: 'Add a method',
+    addedOn: (date: string) => `Added ${date}`,
+    add: { email: 'Add an e-mail address', passkey: 'Add a passkey', facebook: 'Connect Facebook' },
+    confirmEmail: 'Add this address',
+    added: 'Sign-in method added',
+    remove: 'Remove',
+    removeMethod: (name: string, description: string) => `Remove ${name}, ${description}`,
+    removeTitle: 'Remove this method?',
+    removeMessage: (name: string, description: string) =>
+      `${name} (${description}) will no longer open this account.`,
   },
   errors: {
     code_incorrect: 'That code isn’t right. Check it and try again.',
     code_expired: 'That code has expired. Ask for a new one.',
     too_many_attempts: 'Too many wrong codes. Ask for a new one.',
     email_unavailable: 'We couldn’t send the e-mail. Please try again in a moment.',
-    validation_failed: 'We can’t send e-mail to that address. Check it for typos.',
+    challenge_expired: 'That took too long. Please try again.',
+    method_not_configured: 'That way to sign in isn’t available. Please choose another.',
+    facebook_token_invalid: 'Facebook couldn’t confirm that it’s you. Please try again.',
+    facebook_unavailable: 'We couldn’t reach Facebook. Please try again in a moment.',
+    passkey_invalid: 'We couldn’t verify that passkey. Try again, or choose another way.',
+    passkey_unknown: 'That passkey no longer opens a Waypost account. Choose another way.',
+    passkey_missing:
+      'There’s no Waypost passkey on this phone. Choose another way, or create an account.',
+    passkey_exists: 'This phone already has a passkey for your account.',
+    passkey_unavailable:
+      'This phone couldn’t use a passkey. Check that it has a screen lock, then try again.',
+    identity_taken: 'That already opens another Waypost account. Remove it there first.',
+    last_sign_in_method: 'Add another way to sign in before you remove this one.',
+    too_many_sign_in_methods: 'You can’t add any more methods. Remove one first.',
   },
 };

@@ -1,1 +1,32 @@
-export const settingsStrings = {};
+export const settingsStrings = {
+  title: 'Settings',
+  sections: { account: 'Account', display: 'Display', about: 'About' },
+  homeArea: 'Hide my home area',
+  on: 'On',
+  off: 'Off',
+  blocked: 'Blocked travellers',
+  appearance: 'Appearance',
+  appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+  privacy: 'Privacy',
+  support: 'Help and support',
+  version: (version: string) => `Waypost ${version}`,
+  credits: {
+    title: 'Data credits',
+    message: 'Waypost is built on work that other people share freely. Our thanks to them.',
+    places: 'Places and maps',
+    addresses: 'Addresses',
+    fonts: 'Typefaces',
+    description: (usage: string, licence: string) => `${usage} · ${licence}`,
+    usages: {
+      geoNames: 'City and region names',
+      openStreetMap: 'Time zones and borders, through timezone-boundary-builder',
+      naturalEarth: 'Coastlines and world maps',
+      cldr: 'Country names',
+      addressData: 'Address formats and postal codes',
+      fraunces: 'By Undercase Type',
+      inter: 'By Rasmus Andersson',
+      caveat: 'By Impallari Type',
+      noto: 'By the Noto Project, for printed postcards',
+    },
+  },
+};

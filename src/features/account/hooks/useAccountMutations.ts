@@ -1,0 +1,39 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { toast } from 'sonner-native';
+
+import { useSessionState, useUserScope } from '@/lib/session/hooks';
+import { deleteUserData } from '@/lib/session/userScope';
+import { strings } from '@/shared/constants/strings';
+import { useErrorToast } from '@/shared/hooks/useErrorToast';
+
+import { revokeToken } from '../services/revokeToken';
+
+/** Ends the session before any request, so that a slow or absent network cannot delay it. */
+export function useSignOut(): UseMutationResult<void, Error, void> {
+  const scope = useUserScope();
+  const { endSession } = useSessionState();
+  return useMutation({
+    async mutationFn() {
+      await endSession(scope);
+      await revokeToken(scope.adapters, scope.session.token);
+    },
+    onError: useErrorToast(),
+  });
+}
+
+/** Deletes the phone's copy only after the server has confirmed the deletion. */
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const scope = useUserScope();
+  const { endSession } = useSessionState();
+  return useMutation({
+    async mutationFn() {
+      await scope.api.DELETE('/me');
+      await endSession(scope);
+      await deleteUserData(scope.adapters, scope.userId);
+      await Image.clearDiskCache();
+    },
+    onSuccess: () => toast.success(strings.account.deletion.done),
+    onError: useErrorToast(),
+  });
+}

@@ -1,0 +1,66 @@
+import { strings } from '@/shared/constants/strings';
+
+const { places, addresses, fonts, usages } = strings.settings.credits;
+
+interface Credit {
+  name: string;
+  usage: string;
+  licence: string;
+  url: string;
+}
+
+function createFontCredit(name: string, usage: string, path = `specimen/${name}`): Credit {
+  return { name, usage, licence: 'SIL OFL 1.1', url: `https://fonts.google.com/${path}` };
+}
+
+export const CREDIT_SECTIONS: { title: string; credits: Credit[] }[] = [
+  {
+    title: places,
+    credits: [
+      {
+        name: 'GeoNames',
+        usage: usages.geoNames,
+        licence: 'CC BY 4.0',
+        url: 'https://www.geonames.org/',
+      },
+      {
+        name: '© OpenStreetMap contributors',
+        usage: usages.openStreetMap,
+        licence: 'ODbL',
+        url: 'https://www.openstreetmap.org/copyright',
+      },
+      {
+        name: 'Natural Earth',
+        usage: usages.naturalEarth,
+        licence: 'Public domain',
+        url: 'https://www.naturalearthdata.com/',
+      },
+      {
+        name: 'Unicode CLDR',
+        usage: usages.cldr,
+        licence: 'Unicode License',
+        url: 'https://cldr.unicode.org/',
+      },
+    ],
+  },
+  {
+    title: addresses,
+    credits: [
+      {
+        name: 'Google’s address data',
+        usage: usages.addressData,
+        licence: 'CC BY 4.0',
+        url: 'https://github.com/google/libaddressinput',
+      },
+    ],
+  },
+  {
+    title: fonts,
+    credits: [
+      createFontCredit('Fraunces', usages.fraunces),
+      createFontCredit('Inter', usages.inter),
+      createFontCredit('Caveat', usages.caveat),
+      createFontCredit('Noto', usages.noto, 'noto'),
+    ],
+  },
+];
