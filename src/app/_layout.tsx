@@ -1,27 +1,41 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useProfileRefresh } from '@/features/account';
+import { useNativeAppearance } from '@/features/settings';
 import { useSessionState } from '@/lib/session/hooks';
 import { AppProviders } from '@/shared/components/AppProviders';
 import { useAppStartup } from '@/shared/hooks/useAppStartup';
 
+export { CrashScreen as ErrorBoundary } from '@/features/settings';
+
+function RootStack(): ReactNode {
+  const isSignedIn = useSessionState().status === 'signedIn';
+  useProfileRefresh();
+
+  return (
+    // With `lastUnhandled`, a link that the guard refused opens after sign-in.
+    <Stack screenOptions={{ headerShown: false }} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="(signed-in)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="sign-in/index" />
+        <Stack.Screen name="sign-in/email" />
+        <Stack.Screen name="sign-in/code" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
 export default function RootLayout(): ReactNode {
   const isReady = useAppStartup();
-  const isSignedIn = useSessionState().status === 'signedIn';
+  useNativeAppearance();
   if (!isReady) return null;
 
   return (
     <AppProviders>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={isSignedIn}>
-          <Stack.Screen name="(signed-in)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn}>
-          <Stack.Screen name="sign-in/index" />
-          <Stack.Screen name="sign-in/email" />
-          <Stack.Screen name="sign-in/code" />
-        </Stack.Protected>
-      </Stack>
+      <RootStack />
     </AppProviders>
   );
 }

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { CodeScreen } from '@/features/auth';
+import { SignInCodeScreen } from '@/features/auth';
 
-export default function CodeRoute(): ReactNode {
+export default function SignInCodeRoute(): ReactNode {
   const { email } = useLocalSearchParams<{ email: string }>();
-  return <CodeScreen email={email} />;
+  return <SignInCodeScreen email={email} />;
 }

@@ -1,3 +1,6 @@
 export { DeleteAccountSheet } from './components/DeleteAccountSheet';
 export { SignOutSheet } from './components/SignOutSheet';
+export { useProfileRefresh } from './hooks/useProfile';
+export { EditProfileScreen } from './screens/EditProfileScreen';
+export { ExportScreen } from './screens/ExportScreen';
 export { ProfileSetupScreen } from './screens/ProfileSetupScreen';

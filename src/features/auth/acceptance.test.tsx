@@ -11,7 +11,6 @@ test('acceptance 1: a new user signs in and sees "No trips yet"', async () => {
   await press('Send code');
   await screen.findByText('Check your inbox');
   await fillField('Six-digit code', await readSignInCode(testServer, email));
-  await press('Sign in');
   await fillField('Display name', 'Ana');
   await press('Continue');
 

@@ -1,4 +1,6 @@
 export { SignInMethodsRow } from './components/SignInMethodsRow';
-export { CodeScreen } from './screens/CodeScreen';
+export { AddEmailCodeScreen } from './screens/AddEmailCodeScreen';
 export { EmailScreen } from './screens/EmailScreen';
+export { SignInCodeScreen } from './screens/SignInCodeScreen';
+export { SignInMethodsScreen } from './screens/SignInMethodsScreen';
 export { SignInScreen } from './screens/SignInScreen';

@@ -10,20 +10,23 @@ import { useErrorToast } from '@/shared/hooks/useErrorToast';
 import { revokeToken } from '../services/revokeToken';
 
 /** Ends the session before any request, so that a slow or absent network cannot delay it. */
-export function useSignOut(): UseMutationResult<void, Error, void> {
+export function useSignOut(): UseMutationResult<void, unknown, void> {
   const scope = useUserScope();
   const { endSession } = useSessionState();
   return useMutation({
     async mutationFn() {
       await endSession(scope);
-      await revokeToken(scope.adapters, scope.session.token);
+      await Promise.all([
+        revokeToken(scope.adapters, scope.session.token),
+        scope.adapters.fileExporter.deleteArchive(),
+      ]);
     },
     onError: useErrorToast(),
   });
 }
 
 /** Deletes the phone's copy only after the server has confirmed the deletion. */
-export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+export function useDeleteAccount(): UseMutationResult<void, unknown, void> {
   const scope = useUserScope();
   const { endSession } = useSessionState();
   return useMutation({
@@ -31,6 +34,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, void> {
       await scope.api.DELETE('/me');
       await endSession(scope);
       await deleteUserData(scope.adapters, scope.userId);
+      await scope.adapters.fileExporter.deleteArchive();
       await Image.clearDiskCache();
     },
     onSuccess: () => toast.success(strings.account.deletion.done),

@@ -1,31 +1,35 @@
-import { FormikProvider, useFormik } from 'formik';
+import { FormikProvider } from 'formik';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useUpdateProfile } from '@/lib/session/useUpdateProfile';
 import { Button } from '@/shared/components/Button';
 import { FormIntro } from '@/shared/components/FormIntro';
-import { FormTextField } from '@/shared/components/FormTextField';
 import { Screen } from '@/shared/components/Screen';
 import { strings } from '@/shared/constants/strings';
-import { useErrorToast } from '@/shared/hooks/useErrorToast';
-import { createFormValidator } from '@/shared/utils/validation';
+import { spacing } from '@/shared/constants/theme';
 
-import { profileSetupSchema } from '../schema';
+import { AvatarField } from '../components/AvatarField';
+import { DisplayNameField } from '../components/DisplayNameField';
+import { useSignOut } from '../hooks/useAccountMutations';
+import { useProfileForm } from '../hooks/useProfile';
 
 export function ProfileSetupScreen(): ReactNode {
-  const updateProfile = useUpdateProfile();
-  const showError = useErrorToast();
-  const form = useFormik({
-    initialValues: { displayName: '' },
-    validate: createFormValidator(profileSetupSchema),
-    onSubmit: (values) =>
-      updateProfile.mutateAsync(profileSetupSchema.parse(values)).catch(showError),
-  });
+  const form = useProfileForm({ displayName: '' });
+  const signOut = useSignOut();
+  const { title, message, switchAccount } = strings.account.setup;
 
   return (
     <FormikProvider value={form}>
       <Screen
         isScrollable
+        header={
+          <Button
+            variant="link"
+            label={switchAccount}
+            onPress={signOut.mutate}
+            style={styles.headerButton}
+          />
+        }
         footer={
           <Button
             label={strings.common.continue}
@@ -34,9 +38,14 @@ export function ProfileSetupScreen(): ReactNode {
           />
         }
       >
-        <FormIntro {...strings.account.setup} />
-        <FormTextField name="displayName" label={strings.account.nameLabel} autoComplete="name" />
+        <FormIntro title={title} message={message} />
+        <AvatarField />
+        <DisplayNameField />
       </Screen>
     </FormikProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  headerButton: { alignSelf: 'flex-end', marginHorizontal: spacing.screen },
+});

@@ -1,4 +1,4 @@
 export const authKeys = {
-  configuredMethods: ['auth', 'configuredMethods'] as const,
+  optionalProviders: ['auth', 'optionalProviders'] as const,
   signInMethods: ['auth', 'signInMethods'] as const,
 };

@@ -14,7 +14,17 @@ import { createFormValidator } from '@/shared/utils/validation';
 import { useRequestCode } from '../hooks/useEmailSignIn';
 import { emailFormSchema } from '../schema';
 
-export function EmailScreen(): ReactNode {
+const ERROR_MESSAGES = {
+  ...strings.auth.errors,
+  validation_failed: strings.auth.email.undeliverable,
+};
+
+interface EmailScreenProps {
+  /** The route that takes the code. It receives the address as its `email` parameter. */
+  codePathname: '/sign-in/code' | '/settings/sign-in-methods/code';
+}
+
+export function EmailScreen({ codePathname }: EmailScreenProps): ReactNode {
   const requestCode = useRequestCode();
   const form = useFormik({
     initialValues: { email: '' },
@@ -23,9 +33,9 @@ export function EmailScreen(): ReactNode {
       const params = emailFormSchema.parse(values);
       try {
         await requestCode.mutateAsync(params);
-        router.push({ pathname: '/sign-in/code', params });
+        router.push({ pathname: codePathname, params });
       } catch (error) {
-        setFieldError('email', getErrorMessage(error, strings.auth.errors));
+        setFieldError('email', getErrorMessage(error, ERROR_MESSAGES));
       }
     },
   });

@@ -1,16 +1,15 @@
-import { router } from 'expo-router';
-import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSessionState } from '@/lib/session/hooks';
 import { Banner } from '@/shared/components/Banner';
-import { Button } from '@/shared/components/Button';
 import { JournalIllustration } from '@/shared/components/JournalIllustration';
 import { Screen } from '@/shared/components/Screen';
 import { Text } from '@/shared/components/Text';
 import { strings } from '@/shared/constants/strings';
 import { spacing } from '@/shared/constants/theme';
+
+import { SignInButtons } from '../components/SignInButtons';
 
 export function SignInScreen(): ReactNode {
   const { status } = useSessionState();
@@ -26,11 +25,7 @@ export function SignInScreen(): ReactNode {
         </Text>
       </View>
       {status === 'expired' && <Banner message={strings.auth.sessionExpired} />}
-      <Button
-        icon={Mail}
-        label={strings.auth.continueWithEmail}
-        onPress={() => router.push('/sign-in/email')}
-      />
+      <SignInButtons />
       <Text variant="caption" color="textSecondary" align="center">
         {strings.auth.privacyNote}
       </Text>

@@ -6,7 +6,6 @@ export const authStrings = {
   continueWithFacebook: 'Continue with Facebook',
   privacyNote: 'Trips are private until you share them.',
   sessionExpired: 'Please sign in again. Your trips are safe on this phone.',
-  offline: 'You’re offline. Connect to sign in.',
   providers: { email: 'E-mail', passkey: 'Passkey', facebook: 'Facebook' },
   passkey: {
     title: 'Use a passkey',
@@ -32,7 +31,7 @@ export const authStrings = {
     resend: 'Send a new code',
     resendIn: (seconds: number) =>
       `You can ask for a new code in ${formatCount(seconds, 'second', 'seconds')}.`,
-    resent: 'We’ve sent a new code',
+    resent: 'We’ve sent a new code.',
   },
   methods: {
     title: 'Sign-in methods',
@@ -43,7 +42,6 @@ export const authStrings = {
     addedOn: (date: string) => `Added ${date}`,
     add: { email: 'Add an e-mail address', passkey: 'Add a passkey', facebook: 'Connect Facebook' },
     confirmEmail: 'Add this address',
-    added: 'Sign-in method added',
     remove: 'Remove',
     removeMethod: (name: string, description: string) => `Remove ${name}, ${description}`,
     removeTitle: 'Remove this method?',

@@ -10,6 +10,11 @@ export const settingsStrings = {
   privacy: 'Privacy',
   support: 'Help and support',
   version: (version: string) => `Waypost ${version}`,
+  crash: {
+    title: 'We took a wrong turn',
+    message: 'Something went wrong in Waypost. Everything that you’ve saved is safe.',
+    restart: 'Back to Waypost',
+  },
   credits: {
     title: 'Data credits',
     message: 'Waypost is built on work that other people share freely. Our thanks to them.',
