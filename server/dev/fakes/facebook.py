@@ -17,11 +17,14 @@ from waypost.schemas import ApiModel
 
 SIGNING_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
 KEY_ID = secrets.token_hex(20)
+# The seed links this Facebook user to the test login.
+DEFAULT_USER_ID = "10150000000000001"
+DEFAULT_USER_NAME = "Maya Lindqvist"
 
 
 class LoginInput(ApiModel):
-    user_id: str = "10150000000000001"
-    name: str = "Frankie Rivers"
+    user_id: str = DEFAULT_USER_ID
+    name: str = DEFAULT_USER_NAME
     email: str | None = None
     # With a nonce the login is a Limited Login.
     nonce: str | None = None

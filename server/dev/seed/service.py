@@ -8,10 +8,11 @@ from sqlalchemy import inspect
 from sqlalchemy.orm import Session
 from sqlalchemy.schema import CreateSchema
 
+from dev.fakes import facebook
 from dev.sample_photos.records import PhotoRecord
 from dev.sample_photos.source import get_photo_size, render_photo
-from dev.seed.travellers import SampleTraveller, SampleTrip, load_travellers
-from waypost.auth.identities import get_or_create_user
+from dev.seed.travellers import TEST_LOGIN_EMAIL, SampleTraveller, SampleTrip, load_travellers
+from waypost.auth.identities import add_identity, get_or_create_user
 from waypost.database import open_transaction
 from waypost.domains import import_domain_modules
 from waypost.media.service import store_photo
@@ -54,6 +55,10 @@ def _render_photos(travellers: list[SampleTraveller]) -> JpegsByRecord:
 
 def _create_traveller(session: Session, traveller: SampleTraveller, jpegs: JpegsByRecord) -> None:
     user = get_or_create_user(session, "email", traveller.email)
+    if traveller.email == TEST_LOGIN_EMAIL:
+        add_identity(
+            session, user, "facebook", facebook.DEFAULT_USER_ID, facebook.DEFAULT_USER_NAME
+        )
     avatar_key = _upload_photo(session, user, jpegs[traveller.avatar])
     profile = ProfileInput(display_name=traveller.display_name, avatar_media_key=avatar_key)
     update_profile(session, user, profile)

@@ -47,6 +47,15 @@ def test_seeded_trip_syncs_to_test_login(create_traveller):
     assert spots[0]["city"] == "Lisbon"
 
 
+def test_default_facebook_user_signs_in_as_test_login(client, fakes_client):
+    seed_database_once()
+    credential = fakes_client.post("/facebook/tokens", json={}).json()
+
+    response = client.post("/auth/facebook", json=credential)
+
+    assert response.json()["user"]["displayName"] == "Maya Lindqvist"
+
+
 def test_seed_does_not_restore_deleted_accounts():
     seed_database_once()
     with open_transaction() as session:
