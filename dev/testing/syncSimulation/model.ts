@@ -86,10 +86,17 @@ export class SyncModel {
   }
 
   /** A spot ends only by its own deletion, or by that of the trip in which the server stored it. */
-  listExpectedSpots(): { id: string; tripId: string | 'recovered' }[] {
-    return [...this.originalTripIdBySpot]
-      .filter(([id]) => !this.isDeleted(id) && !this.isDeleted(this.acceptedTripIdBySpot.get(id)))
-      .map(([id, tripId]) => ({ id, tripId: this.isDeleted(tripId) ? 'recovered' : tripId }));
+  listExpectedSpotIds(): string[] {
+    return [...this.originalTripIdBySpot.keys()].filter(
+      (spotId) => !this.isDeleted(spotId) && !this.isDeleted(this.acceptedTripIdBySpot.get(spotId)),
+    );
+  }
+
+  /** A spot leaves the trip that it was added to only for a recovered trip, after a deletion. */
+  isInExpectedTrip(spot: { id: string; tripId: string }): boolean {
+    const originalTripId = this.originalTripIdBySpot.get(spot.id);
+    if (this.isDeleted(originalTripId)) return !this.isUserCreatedTrip(spot.tripId);
+    return spot.tripId === originalTripId;
   }
 
   /** Returns the value of the latest edit, or both values on a tie, or none if nobody edited. */

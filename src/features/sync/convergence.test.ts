@@ -29,14 +29,11 @@ async function expectPhonesToEqualServer({ phones, server }) {
 function expectNoLostDuplicatedOrResurrectedRecord({ model, server }) {
   const tripIds = server.trips.map((trip) => trip.id);
   const userCreatedTripIds = tripIds.filter((tripId) => model.isUserCreatedTrip(tripId));
-  const spots = server.spots.map(({ id, tripId }) => ({
-    id,
-    tripId: model.isUserCreatedTrip(tripId) ? tripId : 'recovered',
-  }));
 
   expect(tripIds.filter((tripId) => model.isDeleted(tripId))).toEqual([]);
   expect(userCreatedTripIds.sort()).toEqual(model.listExpectedTripIds().sort());
-  expect(sortById(spots)).toEqual(sortById(model.listExpectedSpots()));
+  expect(server.spots.map((spot) => spot.id).sort()).toEqual(model.listExpectedSpotIds().sort());
+  expect(server.spots.filter((spot) => !model.isInExpectedTrip(spot))).toEqual([]);
 }
 
 function expectWinningEdits({ model, server }) {
