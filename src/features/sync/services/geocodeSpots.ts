@@ -1,6 +1,6 @@
 import type { Reader } from '@/lib/database/database';
 import { selectRecords } from '@/lib/database/records';
-import { findSpots, saveSpots } from '@/lib/database/spotRepository';
+import { saveSpots } from '@/lib/database/spotRepository';
 import type { Spot } from '@/lib/database/types';
 import type { Position } from '@/lib/geometry';
 import { geocodePosition, pickPlaceNames } from '@/lib/journal/places';
@@ -27,12 +27,26 @@ async function findNextSpot(
   return spot;
 }
 
-/** Saves `result`, unless the spot has been moved, deleted or synced during the lookup. */
-function saveResult(scope: UserScope, spot: Spot, result: Partial<Spot>): Promise<void> {
+/** Changes the spots that are at `position`, to 3 decimals, and still have no place names. */
+function updateSpotsAt(
+  scope: UserScope,
+  { lat, lon }: Position,
+  getChanges: (spot: Spot) => Partial<Spot>,
+): Promise<void> {
   return scope.database.write(async (transaction) => {
-    const [current] = await findSpots(transaction, [spot.id]);
-    if (current?.lat !== spot.lat || current.lon !== spot.lon) return;
-    if (current.geocodeState !== 'done') await saveSpots(transaction, [{ ...current, ...result }]);
+    const spots = await selectRecords<Spot>(
+      transaction,
+      `SELECT record FROM spots
+       WHERE is_unsynced = 1 AND record ->> 'geocodeState' != 'done'
+         AND round(record ->> 'lat', 3) = round(json(?) ->> '$', 3)
+         AND round(record ->> 'lon', 3) = round(json(?) ->> '$', 3)`,
+      // As JSON, so that SQLite parses and rounds the parameters exactly like the stored numbers.
+      [JSON.stringify(lat), JSON.stringify(lon)],
+    );
+    await saveSpots(
+      transaction,
+      spots.map((spot) => ({ ...spot, ...getChanges(spot) })),
+    );
   });
 }
 
@@ -43,12 +57,14 @@ export async function geocodeSpots(scope: UserScope, state: UnresolvedState): Pr
     if (!spot) return;
     try {
       const place = await geocodePosition(scope, spot);
-      await saveResult(scope, spot, { ...pickPlaceNames(place), geocodeState: 'done' });
+      await updateSpotsAt(scope, spot, () => ({ ...pickPlaceNames(place), geocodeState: 'done' }));
     } catch (error) {
       // Time offline costs no attempts.
       if (!(await getNetworkAccess(scope)).canSend) return;
-      const geocodeAttemptCount = spot.geocodeAttemptCount + 1;
-      await saveResult(scope, spot, { geocodeState: 'failed', geocodeAttemptCount });
+      await updateSpotsAt(scope, spot, ({ geocodeAttemptCount }) => ({
+        geocodeState: 'failed',
+        geocodeAttemptCount: geocodeAttemptCount + 1,
+      }));
       throw error;
     }
   }
