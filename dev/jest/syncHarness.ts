@@ -4,19 +4,19 @@ import { getSyncEngine } from '@/features/sync';
 import { createTrip } from '@/lib/journal/tripEdits';
 import { createRuntime } from '@/lib/runtime';
 
+import type { RequestInterceptor } from '../fakes/connectivity';
 import type { FakeAdapters } from '../fakes/createFakeAdapters';
 import { readPhoneRecords } from '../testing/journalRecords';
+import { applyNetworkFault, type NetworkFault } from '../testing/syncSimulation/networkFaults';
 import { signInTestAccount, type TestAccount } from '../testing/testAccount';
 import { createPhone, testServer } from './testPhone';
 
 export const LISBON_TRIP = { title: 'Lisbon Week', timeZone: 'Europe/Lisbon' };
 
-type RequestHandler = (request: Request, forward: () => Promise<Response>) => Promise<Response>;
-
 /** Logs a phone's requests as "METHOD /path", and matches patterns against that text. */
 function observeNetwork(phone: FakeAdapters) {
   const requestLines: string[] = [];
-  const handlers = new Map<RegExp, RequestHandler>();
+  const handlers = new Map<RegExp, RequestInterceptor>();
 
   phone.connectivity.setInterceptor((request, forward) => {
     const line = `${request.method} ${new URL(request.url).pathname}`;
@@ -26,13 +26,15 @@ function observeNetwork(phone: FakeAdapters) {
   });
 
   /** Returns the function that removes the handler. */
-  function handleRequests(pattern: RegExp, handleRequest: RequestHandler) {
+  function handleRequests(pattern: RegExp, handleRequest: RequestInterceptor) {
     handlers.set(pattern, handleRequest);
     return () => void handlers.delete(pattern);
   }
 
   return {
     handleRequests,
+    failRequests: (pattern: RegExp, fault: NetworkFault) =>
+      handleRequests(pattern, (request, forward) => applyNetworkFault(fault, request, forward)),
     listRequests: (pattern: RegExp) => requestLines.filter((line) => pattern.test(line)),
     /** Delays the responses to matching requests until the returned function is called. */
     holdResponses(pattern: RegExp) {

@@ -26,7 +26,7 @@ describe('ordering', () => {
   test('a spot waits for the creation of its trip', async () => {
     const { scope, engine, network, listItems } = await startSyncClient();
     await addTinySpot(scope, (await createTrip(scope, LISBON_TRIP)).id);
-    network.handleRequests(TRIP_UPSERT, (...args) => applyNetworkFault('lostRequest', ...args));
+    network.failRequests(TRIP_UPSERT, 'lostRequest');
 
     await engine.drain();
 
@@ -37,9 +37,7 @@ describe('ordering', () => {
   test('a failed photo holds up only its own spot', async () => {
     const { account, scope, engine, network, trip } = await startSyncClientWithTrip();
     const [failingSpot, otherSpot] = await addSpots(scope, trip.id, 2);
-    network.handleRequests(new RegExp(failingSpot.originalMediaKey), (...args) =>
-      applyNetworkFault('lostRequest', ...args),
-    );
+    network.failRequests(new RegExp(failingSpot.originalMediaKey), 'lostRequest');
 
     await engine.drain();
 
@@ -130,9 +128,7 @@ describe('faults', () => {
     const { id, originalMediaKey } = await addTinySpot(scope, trip.id);
 
     for (const pattern of [UPLOAD, SPOT_UPSERT]) {
-      const removeFault = network.handleRequests(pattern, (...args) =>
-        applyNetworkFault('lostResponse', ...args),
-      );
+      const removeFault = network.failRequests(pattern, 'lostResponse');
       await engine.syncNow();
       removeFault();
     }
@@ -146,7 +142,7 @@ describe('faults', () => {
   test('a Wi-Fi portal that answers 200 with HTML leaves the item queued', async () => {
     const { scope, engine, network, trip, listItems } = await startSyncClientWithTrip();
     await addTinySpot(scope, trip.id);
-    network.handleRequests(/./, (...args) => applyNetworkFault('captivePortal', ...args));
+    network.failRequests(/./, 'captivePortal');
 
     await engine.drain();
 

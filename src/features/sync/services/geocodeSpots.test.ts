@@ -1,5 +1,4 @@
 import { startSyncClientWithTrip, waitUntil } from '@dev/jest/syncHarness';
-import { applyNetworkFault } from '@dev/testing/syncSimulation/networkFaults';
 import { addTinySpot } from '@dev/testing/tinyPhotos';
 
 import { updateSpots } from '@/lib/journal/spotEdits';
@@ -11,12 +10,6 @@ const PORTO = { lat: 41.1496, lon: -8.611 };
 async function startClientWithPendingSpot() {
   const client = await startSyncClientWithTrip();
   return { ...client, spot: await addTinySpot(client.scope, client.trip.id, LISBON) };
-}
-
-function failLookups(network) {
-  return network.handleRequests(LOOKUP, (...args) =>
-    applyNetworkFault('serverErrorBeforeCommit', ...args),
-  );
 }
 
 test('positions that are equal to 3 decimals share one lookup', async () => {
@@ -42,7 +35,7 @@ test('a spot stays pending offline', async () => {
 
 test('a failed lookup is retried 3 times', async () => {
   const { engine, network, readRecords } = await startClientWithPendingSpot();
-  failLookups(network);
+  network.failRequests(LOOKUP, 'serverErrorBeforeCommit');
 
   await engine.geocodePendingSpots();
   for (let runCount = 0; runCount < 5; runCount += 1) await engine.geocodeFailedSpots();
@@ -53,7 +46,7 @@ test('a failed lookup is retried 3 times', async () => {
 
 test('a retry that succeeds fills in the place names', async () => {
   const { engine, network, readRecords } = await startClientWithPendingSpot();
-  const removeFault = failLookups(network);
+  const removeFault = network.failRequests(LOOKUP, 'serverErrorBeforeCommit');
   await engine.geocodePendingSpots();
   removeFault();
 
@@ -64,7 +57,7 @@ test('a retry that succeeds fills in the place names', async () => {
 
 test('a spot whose lookups fail gets its place names when it syncs', async () => {
   const { engine, network, readRecords } = await startClientWithPendingSpot();
-  failLookups(network);
+  network.failRequests(LOOKUP, 'serverErrorBeforeCommit');
 
   await engine.syncNow();
 

@@ -5,7 +5,6 @@ import {
   waitUntil,
 } from '@dev/jest/syncHarness';
 import { createServerTrip } from '@dev/testing/serverTrips';
-import { applyNetworkFault } from '@dev/testing/syncSimulation/networkFaults';
 import { addTinySpot, storeTinyPhoto } from '@dev/testing/tinyPhotos';
 
 import { deleteSpots, updateSpots } from '@/lib/journal/spotEdits';
@@ -85,9 +84,7 @@ describe('downloadThumbnails', () => {
 
   test('retries a failed download in its next run', async () => {
     const { scope, engine, network, spot } = await startClientWithPulledSpot();
-    const removeFault = network.handleRequests(DOWNLOAD, (...args) =>
-      applyNetworkFault('captivePortal', ...args),
-    );
+    const removeFault = network.failRequests(DOWNLOAD, 'captivePortal');
     await engine.downloadThumbnails();
     expect(listStoredKeys(scope)).toEqual([]);
     removeFault();

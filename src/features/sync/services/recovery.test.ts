@@ -2,7 +2,6 @@ import { backUpAccount } from '@dev/jest/serverBackup';
 import { LISBON_TRIP, startSyncClient, startSyncClientWithTrip } from '@dev/jest/syncHarness';
 import { readServerRecords } from '@dev/testing/journalRecords';
 import { createServerSpots } from '@dev/testing/serverTrips';
-import { applyNetworkFault } from '@dev/testing/syncSimulation/networkFaults';
 import { addTinySpot } from '@dev/testing/tinyPhotos';
 
 import { deleteSpots } from '@/lib/journal/spotEdits';
@@ -31,9 +30,7 @@ describe('Recovered photos', () => {
   test('is not created for a spot that synced although its response was lost', async () => {
     const { account, scope, engine, network, trip, readRecords } = await startSyncClientWithTrip();
     await addTinySpot(scope, trip.id);
-    const removeFault = network.handleRequests(/spots$/, (...args) =>
-      applyNetworkFault('lostResponse', ...args),
-    );
+    const removeFault = network.failRequests(/spots$/, 'lostResponse');
     await engine.drain();
     removeFault();
     await deleteServerTrip(account, trip.id);

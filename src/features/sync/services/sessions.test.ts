@@ -4,6 +4,9 @@ import { readServerRecords } from '@dev/testing/journalRecords';
 import { signInTestAccount } from '@dev/testing/testAccount';
 import { addTinySpot } from '@dev/testing/tinyPhotos';
 
+import { createRuntime } from '@/lib/runtime';
+import { runBackgroundTask } from '@/runBackgroundTask';
+
 const NO_RECORDS = { trips: [], spots: [] };
 
 async function expireSessionWithUnsyncedSpot() {
@@ -81,4 +84,14 @@ test('nothing crosses accounts when another user signs in during an upload', asy
   expect(response.status).toBe(404);
   expect(nextClient.network.listRequests(/^PUT/)).toEqual([]);
   expect(await nextClient.readRecords()).toEqual(NO_RECORDS);
+});
+
+test('the background task restores the stored session and drains', async () => {
+  const { account, phone, scope, trip } = await startSyncClientWithTrip();
+  const { id } = await addTinySpot(scope, trip.id);
+  await scope.close();
+
+  await runBackgroundTask(createRuntime(phone));
+
+  expect((await readServerRecords(account)).spots).toMatchObject([{ id }]);
 });

@@ -5,7 +5,6 @@ import {
   waitUntil,
 } from '@dev/jest/syncHarness';
 import { createServerTrip } from '@dev/testing/serverTrips';
-import { applyNetworkFault } from '@dev/testing/syncSimulation/networkFaults';
 import { addTinySpot } from '@dev/testing/tinyPhotos';
 import { AppState } from 'react-native';
 
@@ -40,9 +39,7 @@ async function startTriggers(client) {
 /** Returns a client whose one item has failed once, on a network that works again. */
 async function startClientInBackoff() {
   const client = await startTriggers(await startSyncClient());
-  const removeFault = client.network.handleRequests(/^PUT/, (...args) =>
-    applyNetworkFault('lostRequest', ...args),
-  );
+  const removeFault = client.network.failRequests(/^PUT/, 'lostRequest');
   await createTrip(client.scope, LISBON_TRIP);
   await client.engine.drain();
   removeFault();
