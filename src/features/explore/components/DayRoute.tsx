@@ -25,7 +25,7 @@ export function DayRoute({ day }: DayRouteProps): ReactNode {
   return (
     <View style={styles.row}>
       <Icon icon={Route} size={16} color="accent" />
-      <Text variant="captionStrong" color="accent" style={styles.text}>
+      <Text variant="captionStrong" style={styles.text}>
         {text}
       </Text>
     </View>

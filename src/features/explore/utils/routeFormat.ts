@@ -1,4 +1,4 @@
-/** Tokyo → Nikko → Kyoto */
+/** Tokyo → Nikko → Kyoto. No line starts with an arrow. */
 export function formatRoute(placeNames: string[]): string {
-  return placeNames.join(' → ');
+  return placeNames.join('\u00A0→ ');
 }

@@ -12,9 +12,9 @@ export const exploreStrings = {
   },
   noMatch: {
     title: (searchText: string) => `No trips found for “${searchText}”`,
-    message: 'Check the spelling, or try a larger city or the country.',
+    message: 'Try a larger city nearby, or the country.',
   },
-  offline: 'You’re offline. Showing what you loaded earlier.',
+  offline: 'You’re offline, so this may be out of date.',
   refreshFailed: 'We couldn’t check for anything new.',
   nextPageFailed: 'We couldn’t load more trips.',
   saved: {
@@ -35,7 +35,7 @@ export const exploreStrings = {
     unavailableTitle: 'This trip isn’t available',
     unavailableMessage: 'It may have been made private or deleted, or its link may have changed.',
     seeAuthorTrips: 'See their trips',
-    ownTrip: 'This is your trip, as other people see it.',
+    ownTrip: 'This is your trip as others see it.',
     editOwnTrip: 'Edit',
     share: 'Share',
     emptyTitle: 'No spots yet',

@@ -2,6 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { toast } from 'sonner-native';
 
 import { useUserScope } from '@/lib/session/hooks';
+import type { UserScope } from '@/lib/session/userScope';
+import { Button } from '@/shared/components/Button';
 import { strings } from '@/shared/constants/strings';
 import { useErrorToast } from '@/shared/hooks/useErrorToast';
 import { playSuccessHaptic } from '@/shared/utils/haptics';
@@ -14,6 +16,15 @@ import { reloadSavedTrips } from './useTripLists';
 
 function invertSaveState({ isSaved, saveCount }: SaveState): SaveState {
   return { isSaved: !isSaved, saveCount: saveCount + (isSaved ? -1 : 1) };
+}
+
+/** A request that began before the save would overwrite it. A next page overwrites nothing. */
+function restartActiveRefetches({ queryClient }: UserScope): Promise<void> {
+  return queryClient.refetchQueries({
+    queryKey: exploreQueryKeys.persisted,
+    fetchStatus: 'fetching',
+    predicate: (query) => !query.state.fetchMeta?.fetchMore,
+  });
 }
 
 /** Returns a handler that saves or unsaves `trip` optimistically, and rolls back on failure. */
@@ -37,6 +48,7 @@ export function useToggleSave(trip: SaveableTrip): () => void {
         showError(error);
         void scope.queryClient.invalidateQueries({ queryKey: exploreQueryKeys.persisted });
       } else {
+        void restartActiveRefetches(scope);
         void reloadSavedTrips(scope);
       }
     },
@@ -47,14 +59,14 @@ export function useToggleSave(trip: SaveableTrip): () => void {
     mutate(requestedState);
     if (requestedState.isSaved) return playSuccessHaptic();
 
+    function undoRemoval(): void {
+      toast.dismiss(toastId);
+      mutate(invertSaveState(requestedState));
+    }
+
+    // The toast's own action has no button role and a touch target below 44 points.
     const toastId = toast(strings.explore.saving.removed, {
-      action: {
-        label: strings.explore.saving.undo,
-        onClick: () => {
-          toast.dismiss(toastId);
-          mutate(invertSaveState(requestedState));
-        },
-      },
+      action: <Button variant="link" label={strings.explore.saving.undo} onPress={undoRemoval} />,
     });
   };
 }
