@@ -1,2 +1,3 @@
+export { HomeAreaOffer } from './components/HomeAreaOffer';
 export { ShareSheet } from './components/ShareSheet';
 export { HomeAreaScreen } from './screens/HomeAreaScreen';

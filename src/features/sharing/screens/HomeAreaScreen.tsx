@@ -27,34 +27,39 @@ import { useHomeAreaOffer } from '../hooks/useHomeAreaOffer';
 
 const homeAreaStrings = strings.sharing.homeArea;
 
+interface HomeAreaChange {
+  homeArea: Position | null;
+}
+
 export function HomeAreaScreen(): ReactNode {
   const { hasHomeArea } = useUser();
   const isOnline = useIsOnline();
   const updateProfile = useUpdateProfile();
   const showError = useErrorToast();
   const { dismissOffer } = useHomeAreaOffer();
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const [unconfirmedChange, setUnconfirmedChange] = useState<HomeAreaChange | null>(null);
   const { title, message, choicesLabel } = hasHomeArea ? homeAreaStrings.on : homeAreaStrings.off;
-  const closeConfirmation = (): void => setIsConfirmingRemoval(false);
+  const confirmation = unconfirmedChange?.homeArea ? homeAreaStrings.move : homeAreaStrings.removal;
 
-  function handleSaved(): void {
-    dismissOffer();
-    playSuccessHaptic();
-    toast.success(homeAreaStrings.saved);
+  function applyChange(change: HomeAreaChange): void {
+    setUnconfirmedChange(null);
+    updateProfile.mutateAsync(change).then(() => {
+      dismissOffer();
+      playSuccessHaptic();
+      if (change.homeArea) toast.success(homeAreaStrings.saved);
+    }, showError);
   }
 
-  function saveHomeArea(homeArea: Position): void {
-    updateProfile.mutateAsync({ homeArea }).then(handleSaved, showError);
-  }
-
-  function removeHomeArea(): void {
-    updateProfile.mutateAsync({ homeArea: null }).then(closeConfirmation, showError);
+  /** Any change to an existing home area discloses the spots inside it, so it asks first. */
+  function requestChange(homeArea: Position | null): void {
+    if (hasHomeArea) setUnconfirmedChange({ homeArea });
+    else applyChange({ homeArea });
   }
 
   function renderChoices(): ReactNode {
     if (!isOnline) return <Banner icon={WifiOff} message={homeAreaStrings.offline} />;
     if (updateProfile.isPending) return <ProgressNotice message={homeAreaStrings.saving} />;
-    return <LocationChoices onSelect={saveHomeArea} />;
+    return <LocationChoices onSelect={requestChange} />;
   }
 
   return (
@@ -77,19 +82,18 @@ export function HomeAreaScreen(): ReactNode {
             icon={Eye}
             label={homeAreaStrings.removal.action}
             isDestructive
-            onPress={() => setIsConfirmingRemoval(true)}
+            onPress={() => requestChange(null)}
           />
         </Card>
       )}
-      {isConfirmingRemoval && (
+      {unconfirmedChange && (
         <ConfirmSheet
-          title={homeAreaStrings.removal.title}
-          message={homeAreaStrings.removal.message}
-          confirmLabel={homeAreaStrings.removal.confirm}
+          title={confirmation.title}
+          message={confirmation.message}
+          confirmLabel={confirmation.confirm}
           isDestructive
-          isBusy={updateProfile.isPending}
-          onConfirm={removeHomeArea}
-          onClose={closeConfirmation}
+          onConfirm={() => applyChange(unconfirmedChange)}
+          onClose={() => setUnconfirmedChange(null)}
         />
       )}
     </Screen>

@@ -4,7 +4,7 @@ export const sharingStrings = {
   privatePrompt: {
     title: 'Switch to unlisted?',
     message:
-      'This trip is private. Once it’s unlisted, anyone with the link can see it, but it stays out of Explore.',
+      'This trip is private. An unlisted trip is open to anyone with its link, but stays out of Explore.',
     confirm: 'Make unlisted and share',
   },
   link: {
@@ -35,25 +35,31 @@ export const sharingStrings = {
   },
   homeArea: {
     title: 'Hide my home area',
-    offer: 'Before you share, keep photos taken near home off the maps that other people see.',
+    offer: 'Keep photos taken near home off the maps that other people see.',
     accept: 'Set it up',
     decline: 'No thanks',
     off: {
       title: 'Keep home off the map',
       message:
-        'Tell us where you live, and other people won’t get the position of any spot within at least 1 km of it.',
+        'Choose where you live, and we’ll leave an area of at least 1 km around it off the maps that other people see.',
       choicesLabel: 'Where is home?',
     },
     on: {
       title: 'Your home area is hidden',
       message:
-        'Other people don’t get the position of any spot within at least 1 km of your home, in any of your trips.',
+        'In all your trips, an area of at least 1 km around your home is left off the maps that other people see.',
       choicesLabel: 'Moved house? Choose a new home',
     },
     note: 'Those photos and the name of their town still show. You see your own maps in full.',
     offline: 'You’re offline. Connect to the internet to change your home area.',
     saving: 'Saving…',
     saved: 'Home area hidden',
+    move: {
+      title: 'Move your home area?',
+      message:
+        'Spots near your previous home will appear on the maps of your unlisted and public trips.',
+      confirm: 'Move it',
+    },
     removal: {
       action: 'Stop hiding my home area',
       title: 'Show your home area?',
