@@ -13,6 +13,8 @@ import { ADJUSTMENTS } from '../utils/recipe';
 
 /** A recipe's -1 to 1 is shown as -100 to 100. */
 const SLIDER_SCALE = 100;
+// Slider treats a value of 0 as unset, so its range is shifted above 0.
+const NEUTRAL_POSITION = 200;
 
 interface AdjustmentRowProps {
   label: string;
@@ -22,7 +24,7 @@ interface AdjustmentRowProps {
 
 function AdjustmentRow({ label, value, onChange }: AdjustmentRowProps): ReactNode {
   const colors = useColors();
-  const sliderValue = Math.round(value * SLIDER_SCALE);
+  const percentage = Math.round(value * SLIDER_SCALE);
   return (
     <View style={styles.row}>
       <Text aria-hidden variant="captionStrong" maxFontSizeMultiplier={1.2} style={styles.label}>
@@ -30,12 +32,14 @@ function AdjustmentRow({ label, value, onChange }: AdjustmentRowProps): ReactNod
       </Text>
       <Slider
         accessibilityLabel={label}
-        minimumValue={-SLIDER_SCALE}
-        maximumValue={SLIDER_SCALE}
+        minimumValue={NEUTRAL_POSITION - SLIDER_SCALE}
+        maximumValue={NEUTRAL_POSITION + SLIDER_SCALE}
         step={1}
-        value={sliderValue}
+        value={NEUTRAL_POSITION + percentage}
         tapToSeek
-        onValueChange={(newValue) => onChange(Math.round(newValue) / SLIDER_SCALE)}
+        onValueChange={(position) =>
+          onChange((Math.round(position) - NEUTRAL_POSITION) / SLIDER_SCALE)
+        }
         // Neutral is in the middle, so a track filled from the left would mislead.
         minimumTrackTintColor={colors.textSecondary}
         maximumTrackTintColor={colors.textSecondary}
@@ -53,7 +57,7 @@ function AdjustmentRow({ label, value, onChange }: AdjustmentRowProps): ReactNod
           align="right"
           maxFontSizeMultiplier={1.2}
         >
-          {sliderValue > 0 ? `+${sliderValue}` : sliderValue}
+          {percentage > 0 ? `+${percentage}` : percentage}
         </Text>
       </Touchable>
     </View>

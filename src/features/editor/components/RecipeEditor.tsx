@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { EditRecipe } from '@/lib/database/types';
 import { Button } from '@/shared/components/Button';
 import { Chip } from '@/shared/components/Chip';
-import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { DiscardSheet } from '@/shared/components/DiscardSheet';
 import { strings } from '@/shared/constants/strings';
 import { sizes } from '@/shared/constants/theme';
 
@@ -117,12 +117,8 @@ export function RecipeEditor({
         )}
       </View>
       {isDiscardSheetOpen && (
-        <ConfirmSheet
-          title={strings.common.discard.title}
+        <DiscardSheet
           message={strings.editor.discardMessage}
-          confirmLabel={strings.common.discard.confirm}
-          cancelLabel={strings.common.discard.cancel}
-          isDestructive
           onConfirm={() => {
             setIsDiscardSheetOpen(false);
             onClose();

@@ -91,11 +91,10 @@ export function SpotDetails({ spot, timeZone, onEdit }: SpotDetailsProps): React
 const styles = StyleSheet.create({
   editableDescription: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    marginBottom: spacing.xs,
-    paddingRight: spacing.lg,
+    marginTop: -spacing.sm,
+    paddingVertical: spacing.sm,
   },
   editableText: { flex: 1 },
 });

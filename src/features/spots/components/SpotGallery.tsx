@@ -1,10 +1,12 @@
-import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import type { ImageSize } from '@/lib/adapters/imageProcessor';
 import type { JournalSpot } from '@/lib/journal/types';
 import { getDisplayedMediaKey } from '@/lib/photos/photoSources';
+import { Banner } from '@/shared/components/Banner';
 import { Photo } from '@/shared/components/Photo';
 import { strings } from '@/shared/constants/strings';
 import { spacing } from '@/shared/constants/theme';
@@ -37,6 +39,7 @@ export function SpotGallery({
   onTap,
 }: SpotGalleryProps): ReactNode {
   const index = spots.indexOf(currentSpot);
+  const [failedKeys, setFailedKeys] = useState<string[]>([]);
   const galleryRef = useRef<GalleryRefType>(null);
   const galleryIndexRef = useRef(index);
   // Gallery keeps the `onIndexChange` of its first render.
@@ -58,32 +61,52 @@ export function SpotGallery({
     onIndexChangeRef.current(galleryIndex);
   }
 
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={strings.spots.photoLabel(formatPlace(currentSpot))}
-      style={StyleSheet.absoluteFill}
-    >
-      <Gallery
-        ref={galleryRef}
-        data={spots}
-        initialIndex={index}
-        windowSize={WINDOW_SIZE}
-        gap={spacing.sm}
-        tapOnEdgeToItem={false}
-        keyExtractor={getItemKey}
-        renderItem={(spot) => (
-          <Photo
-            photo={spot}
-            size="full"
-            allowDownscaling={false}
-            style={contentFit === 'cover' ? size : fitContainer(spot.width / spot.height, size)}
-          />
-        )}
-        onIndexChange={handleIndexChange}
-        onTap={onTap}
+  function renderPhoto(spot: JournalSpot): ReactElement {
+    const key = getItemKey(spot);
+    return (
+      <Photo
+        photo={spot}
+        // Offline, the Timeline's thumbnail may be cached where the full photo is not.
+        size={failedKeys.includes(key) ? 'small' : 'full'}
+        allowDownscaling={false}
+        onError={() => setFailedKeys((keys) => [...keys, key])}
+        style={contentFit === 'cover' ? size : fitContainer(spot.width / spot.height, size)}
       />
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      <View
+        accessible
+        role="img"
+        aria-label={strings.spots.photoLabel(formatPlace(currentSpot))}
+        style={StyleSheet.absoluteFill}
+      >
+        <Gallery
+          ref={galleryRef}
+          data={spots}
+          initialIndex={index}
+          windowSize={WINDOW_SIZE}
+          gap={spacing.sm}
+          tapOnEdgeToItem={false}
+          keyExtractor={getItemKey}
+          renderItem={renderPhoto}
+          onIndexChange={handleIndexChange}
+          onTap={onTap}
+        />
+      </View>
+      {failedKeys.includes(getItemKey(currentSpot)) && (
+        <Banner
+          icon={ImageOff}
+          message={strings.spots.photoFailed}
+          action={{ label: strings.common.tryAgain, onPress: () => setFailedKeys([]) }}
+        />
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, justifyContent: 'center', padding: spacing.screen },
+});

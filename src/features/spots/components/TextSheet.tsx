@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
-import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { DiscardSheet } from '@/shared/components/DiscardSheet';
 import { FormTextField } from '@/shared/components/FormTextField';
 import type { TextFieldProps } from '@/shared/components/TextField';
 import { strings } from '@/shared/constants/strings';
@@ -67,7 +67,7 @@ export function TextSheet({
                 label={title}
                 isLabelHidden
                 autoFocus
-                style={styles.input}
+                style={fieldProps.multiline && styles.multilineInput}
                 {...fieldProps}
               />
               <Button label={strings.common.save} onPress={submitForm} />
@@ -76,15 +76,7 @@ export function TextSheet({
         </Formik>
       </BottomSheet>
       {isDiscardSheetOpen && (
-        <ConfirmSheet
-          title={strings.common.discard.title}
-          message={strings.common.discard.message}
-          confirmLabel={strings.common.discard.confirm}
-          cancelLabel={strings.common.discard.cancel}
-          isDestructive
-          onConfirm={onClose}
-          onClose={() => setIsDiscardSheetOpen(false)}
-        />
+        <DiscardSheet onConfirm={onClose} onClose={() => setIsDiscardSheetOpen(false)} />
       )}
     </>
   );
@@ -92,5 +84,5 @@ export function TextSheet({
 
 const styles = StyleSheet.create({
   // Leaves room for the button above the keyboard on a small phone.
-  input: { maxHeight: 134 },
+  multilineInput: { height: 134 },
 });

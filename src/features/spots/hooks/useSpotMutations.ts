@@ -20,7 +20,7 @@ function useSpotMutation<Variables = void>(
   successMessage?: string,
 ): SpotMutation<Variables> {
   const scope = useUserScope();
-  const showError = useErrorToast();
+  const showError = useErrorToast(strings.importing.errors);
   return useMutation<void, Error, Variables>({
     mutationFn: (variables) => save(scope, variables),
     onSuccess() {

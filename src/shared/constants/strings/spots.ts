@@ -2,6 +2,7 @@ import { formatNumber } from '../../utils/numberFormat';
 
 export const spotsStrings = {
   photoLabel: (place: string) => `Photo: ${place}`,
+  photoFailed: 'The full photo didn’t load. Check your connection.',
   counter: (number: number, count: number) => `${formatNumber(number)} of ${formatNumber(count)}`,
   previous: 'Previous spot',
   next: 'Next spot',
