@@ -36,6 +36,8 @@ export function FakeMapView(props: MapViewProps): ReactNode {
   const { camera, gestureProps } = useFakeCamera(props, origin);
   // Jest fires no layout event, so it skips the land.
   const [hasLayout, setHasLayout] = useState(false);
+  // Southern markers cover northern ones, so a count at a top corner stays visible.
+  const stackedMarkers = [...markers].sort((left, right) => right.position.lat - left.position.lat);
 
   return (
     <View
@@ -66,7 +68,7 @@ export function FakeMapView(props: MapViewProps): ReactNode {
         ))}
       </Svg>
       <View style={StyleSheet.absoluteFill} {...gestureProps} />
-      {markers.map((marker) => {
+      {stackedMarkers.map((marker) => {
         const offset = getOffsetFromCenter(camera, marker.position);
         const left = origin.x + offset.x - marker.anchor.x;
         const top = origin.y + offset.y - marker.anchor.y;

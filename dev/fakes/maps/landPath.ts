@@ -27,12 +27,11 @@ interface BoundedPolygon {
 
 const polygonsByAtlas = new Map<Atlas, BoundedPolygon[]>();
 
-/* eslint-disable @typescript-eslint/no-require-imports -- Parsed on first use, so never in Jest. */
+/** Parses the data on first use, which never happens in Jest. */
 function loadAtlas(zoom: number): Atlas {
   if (zoom < MIN_DETAILED_ZOOM) return require('world-atlas/countries-110m.json');
   return require('world-atlas/countries-10m.json');
 }
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 function addBounds(coordinates: Polygon['coordinates']): BoundedPolygon {
   const bounds = { west: 180, east: -180, south: 90, north: -90 };

@@ -19,4 +19,5 @@ export interface MarkerLabel {
   text: string;
   side: 'left' | 'right';
   width: number;
+  isOnLine: boolean;
 }

@@ -8,7 +8,12 @@ import { type ColorScheme, fonts, radius, shadows, spacing } from '@/shared/cons
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { formatNumber } from '@/shared/utils/numberFormat';
 
-import { MARKER_LABEL_GAP_PX, MARKER_LABEL_HEIGHT_PX, MARKER_PHOTO_SIZE_PX } from '../constants';
+import {
+  MARKER_LABEL_GAP_PX,
+  MARKER_LABEL_HEIGHT_PX,
+  MARKER_LABEL_PADDING_PX,
+  MARKER_PHOTO_SIZE_PX,
+} from '../constants';
 import type { Cluster, MarkerLabel } from '../types';
 import { formatCluster } from '../utils/stopFormat';
 
@@ -35,9 +40,8 @@ function PhotoMarker({
   onPhotoDisplay,
 }: PhotoMarkerProps): ReactNode {
   const styles = useStyles();
-  const isLabelLeft = label?.side === 'left';
   return (
-    <View style={[styles.marker, isLabelLeft && styles.reversed]}>
+    <View style={[styles.marker, label?.side === 'left' && styles.reversed]}>
       <View style={[styles.frame, isHighlighted && styles.highlighted]}>
         <Photo
           photo={cluster.leadStop.spot}
@@ -56,10 +60,9 @@ function PhotoMarker({
       </View>
       {label && (
         <Text
-          align={isLabelLeft ? 'right' : undefined}
           allowFontScaling={false}
           numberOfLines={1}
-          style={[styles.text, styles.label]}
+          style={[styles.text, styles.label, label.isOnLine && styles.opaqueLabel]}
         >
           {label.text}
         </Text>
@@ -120,5 +123,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primary,
   },
   text: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: MARKER_LABEL_HEIGHT_PX },
-  label: { flex: 1 },
+  label: { flexShrink: 1, paddingHorizontal: MARKER_LABEL_PADDING_PX },
+  opaqueLabel: { borderRadius: radius.small, backgroundColor: colors.surface },
 }));

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.card,
   },
   invisible: { opacity: 0 },
-  caption: { paddingTop: spacing.xxl, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  caption: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   topRow: {
     position: 'absolute',
     top: spacing.md,

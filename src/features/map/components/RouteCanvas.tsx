@@ -7,7 +7,7 @@ import { useColors, useThemeScheme } from '@/shared/theme/ThemeContext';
 
 import { useLegProgress } from '../hooks/useLegProgress';
 import type { RouteStop } from '../types';
-import { getVisibleClusters } from '../utils/clusters';
+import { getVisibleClusters, snapStopsToClusters } from '../utils/clusters';
 import { layOutLabels } from '../utils/labels';
 import { buildMarkerContent } from './PhotoMarker';
 import { ThemedMapView } from './ThemedMapView';
@@ -53,7 +53,8 @@ export function RouteCanvas<Stop extends RouteStop>({
   function buildClusterOverlays(): Overlays {
     const clusters = getVisibleClusters(stops, camera, viewport, focusedStop);
     const leadStops = clusters.map(({ leadStop }) => leadStop);
-    const labels = layOutLabels(leadStops, routePath, camera, viewport);
+    const markerPath = buildRoutePath(snapStopsToClusters(stops, clusters));
+    const labels = layOutLabels(leadStops, markerPath, camera, viewport);
     const markers = clusters.map((cluster, index) => {
       const isHighlighted = cluster.leadStop === focusedStop;
       return {
@@ -63,7 +64,7 @@ export function RouteCanvas<Stop extends RouteStop>({
         ...buildMarkerContent({ cluster, label: labels[index] ?? null, isHighlighted }, scheme),
       };
     });
-    return { markers, polylines: [buildLine('route', routePath)] };
+    return { markers, polylines: [buildLine('route', markerPath)] };
   }
 
   function buildReplayOverlays(stopIndex: number): Overlays {

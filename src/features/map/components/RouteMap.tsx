@@ -94,13 +94,13 @@ export function RouteMap<Spot extends JournalSpot>({
         onCameraChange={setCamera}
         onMarkerPress={openMarker}
       />
-      <View onLayout={onTopLayout} style={[styles.top, { paddingTop: insets.top + spacing.sm }]}>
+      <View onLayout={onTopLayout} style={styles.controls}>
         <IconButton
           icon={Scan}
           label={strings.map.fitRoute}
           variant="floating"
           onPress={() => frameRoute(selection.date)}
-          style={styles.fitButton}
+          style={[styles.fitButton, { marginTop: insets.top + spacing.sm }]}
         />
         {locatedDays.length > 1 && replay.stopIndex === null && (
           <DayChips
@@ -110,29 +110,28 @@ export function RouteMap<Spot extends JournalSpot>({
           />
         )}
       </View>
-      <View
-        onLayout={onBottomLayout}
-        style={[styles.bottom, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
-      >
-        {replay.stopIndex === null ? (
-          <>
-            <OfflineMapBanner />
-            <SummaryCard
-              title={selectedDay ? formatDayTitle(selectedDay) : title}
-              figures={selectedDay ? getTripFigures([selectedDay]) : figures}
-              stopCount={stops.length}
-              onReplayPress={replay.play}
+      <View onLayout={onBottomLayout} style={styles.controls}>
+        <View style={[styles.cards, { marginBottom: Math.max(insets.bottom, spacing.lg) }]}>
+          {replay.stopIndex === null ? (
+            <>
+              <OfflineMapBanner />
+              <SummaryCard
+                title={selectedDay ? formatDayTitle(selectedDay) : title}
+                figures={selectedDay ? getTripFigures([selectedDay]) : figures}
+                stopCount={stops.length}
+                onReplayPress={replay.play}
+              />
+            </>
+          ) : (
+            <ReplayCard
+              replay={replay}
+              stops={stops}
+              stopIndex={replay.stopIndex}
+              timeZone={timeZone}
+              onStopPress={openStop}
             />
-          </>
-        ) : (
-          <ReplayCard
-            replay={replay}
-            stops={stops}
-            stopIndex={replay.stopIndex}
-            timeZone={timeZone}
-            onStopPress={openStop}
-          />
-        )}
+          )}
+        </View>
       </View>
       {listedStops.length > 0 && (
         <ClusterSheet
@@ -148,7 +147,7 @@ export function RouteMap<Spot extends JournalSpot>({
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'space-between' },
-  top: { pointerEvents: 'box-none' },
+  controls: { pointerEvents: 'box-none' },
   fitButton: { alignSelf: 'flex-end', marginRight: spacing.lg },
-  bottom: { gap: spacing.sm, paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
+  cards: { gap: spacing.sm, marginHorizontal: spacing.lg },
 });

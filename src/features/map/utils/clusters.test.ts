@@ -1,6 +1,6 @@
 import { getPositionAtOffset } from '@/lib/map/projection';
 
-import { findExpansionCamera, getVisibleClusters } from './clusters';
+import { findExpansionCamera, getVisibleClusters, snapStopsToClusters } from './clusters';
 
 const VIEWPORT = { width: 430, height: 932, paddingTop: 160, paddingBottom: 120 };
 const LISBON = { lat: 38.7139, lon: -9.1394 };
@@ -60,6 +60,13 @@ test('the marker limit merges stops and drops none', () => {
   const clusters = getVisibleClusters(stops, { center: LISBON, zoom: 12 }, VIEWPORT);
 
   expect(clusters.flatMap((cluster) => cluster.stops)).toHaveLength(1000);
+});
+
+test('the route passes through the lead stop of each cluster', () => {
+  const stops = [BELEM, PORTO, LISBON];
+  const clusters = getVisibleClusters(stops, COUNTRY_CAMERA, VIEWPORT);
+
+  expect(snapStopsToClusters(stops, clusters)).toEqual([BELEM, PORTO, BELEM]);
 });
 
 test('the expansion camera separates a cluster', () => {

@@ -14,7 +14,7 @@ import type { Cluster } from '../types';
 import { fitCamera } from './camera';
 
 const MAX_MARKER_COUNT = 100;
-const MIN_RADIUS_PX = 64;
+const MIN_RADIUS_PX = 56;
 const RADIUS_GROWTH_FACTOR = 1.5;
 const MIN_EXPANSION_ZOOM_STEP = 0.5;
 
@@ -75,6 +75,16 @@ export function getVisibleClusters<Stop extends Position>(
     const clusters = clusterStops(stops, camera, radiusPx, focusedStop).filter(isNearViewport);
     if (clusters.length <= MAX_MARKER_COUNT) return clusters;
   }
+}
+
+/** Replaces each clustered stop by its lead stop, so that the route line joins the markers. */
+export function snapStopsToClusters<Stop>(stops: Stop[], clusters: Cluster<Stop>[]): Stop[] {
+  const leadStopsByStop = new Map(
+    clusters.flatMap((cluster) => cluster.stops.map((stop) => [stop, cluster.leadStop] as const)),
+  );
+  return stops
+    .map((stop) => leadStopsByStop.get(stop) ?? stop)
+    .filter((stop, index, snappedStops) => stop !== snappedStops[index - 1]);
 }
 
 /** Returns a closer camera at which `stops` form several clusters, or null if there is none. */

@@ -7,7 +7,12 @@ import {
   type Viewport,
 } from '@/lib/map/projection';
 
-import { MARKER_LABEL_GAP_PX, MARKER_LABEL_HEIGHT_PX, MARKER_PHOTO_SIZE_PX } from '../constants';
+import {
+  MARKER_LABEL_GAP_PX,
+  MARKER_LABEL_HEIGHT_PX,
+  MARKER_LABEL_PADDING_PX,
+  MARKER_PHOTO_SIZE_PX,
+} from '../constants';
 import type { MarkerLabel, RouteStop } from '../types';
 
 const SIDES = ['right', 'left'] as const;
@@ -27,7 +32,7 @@ function estimateLabelWidth(text: string): number {
       (NARROW_CHARACTER.test(character) ? NARROW_CHARACTER_WIDTH_PX : WIDE_CHARACTER_WIDTH_PX),
     0,
   );
-  return Math.min(width, MAX_LABEL_WIDTH_PX);
+  return Math.min(width, MAX_LABEL_WIDTH_PX) + 2 * MARKER_LABEL_PADDING_PX;
 }
 
 function getLabelBox({ x, y }: Pixel, side: MarkerLabel['side'], width: number): Box {
@@ -103,6 +108,6 @@ export function layOutLabels(
     if (!candidate) return null;
     occupiedBoxes.push(candidate.box);
     shownNames.add(text);
-    return { text, side: candidate.side, width };
+    return { text, side: candidate.side, width, isOnLine: isOnLine(candidate.box) };
   });
 }

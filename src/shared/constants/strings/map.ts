@@ -10,7 +10,7 @@ export const mapStrings = {
   failedTitle: 'The map didn’t load',
   failedMessage: 'Everything else in Waypost still works.',
   unavailableTitle: 'No map in this version',
-  offline: 'You’re offline, so parts of the map may be blank.',
+  offline: 'Offline. Parts of the map may be blank.',
   replay: {
     start: 'Replay the route',
     play: 'Play',
