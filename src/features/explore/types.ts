@@ -10,7 +10,6 @@ export type TripListing = ApiSchemas['TripCard'];
 export type SaveState = ApiSchemas['SaveState'];
 export type PublicTrip = ApiSchemas['SharedTripOutput'] & SaveState;
 export type PublicDay = ApiSchemas['SharedDayOutput'];
-export type SaveableTrip = Pick<TripListing, 'shareSlug' | 'title'> & SaveState;
 export type ReportReason = ApiSchemas['ReportInput']['reason'];
 export type ReportFormValues = z.input<typeof reportFormSchema>;
 export type ExploreSort = 'newest' | 'most_saved';

@@ -16,6 +16,7 @@ import { useToggleSave } from '../hooks/useToggleSave';
 import type { TripListing } from '../types';
 import { formatRoute } from '../utils/routeFormat';
 import { COLLAGE_HEIGHT, PhotoCollage } from './PhotoCollage';
+import { showUndoToast } from './UndoToast';
 
 const savingStrings = strings.explore.saving;
 
@@ -24,14 +25,21 @@ interface ListingCardProps {
 }
 
 function SaveToggle({ trip }: ListingCardProps): ReactNode {
-  const toggleSave = useToggleSave(trip);
+  const toggleSave = useToggleSave(trip.shareSlug);
   const { isSaved, saveCount, title } = trip;
   const color = isSaved ? 'accent' : 'textSecondary';
+
+  function handlePress(): void {
+    toggleSave(trip);
+    // The card leaves Saved, and with it the only way back to an unlisted trip.
+    if (isSaved) showUndoToast(() => toggleSave({ isSaved: false, saveCount: saveCount - 1 }));
+  }
+
   return (
     <Touchable
       aria-label={isSaved ? savingStrings.unsaveTrip(title) : savingStrings.saveTrip(title)}
       aria-valuetext={savingStrings.count(saveCount)}
-      onPress={toggleSave}
+      onPress={handlePress}
       style={styles.saveToggle}
     >
       <Icon icon={Bookmark} color={color} isFilled={isSaved} />

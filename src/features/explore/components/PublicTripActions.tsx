@@ -20,7 +20,7 @@ interface PublicTripActionsProps {
 
 export function PublicTripActions({ trip }: PublicTripActionsProps): ReactNode {
   const { sharing } = useAdapters();
-  const toggleSave = useToggleSave(trip);
+  const toggleSave = useToggleSave(trip.shareSlug);
   const showError = useErrorToast();
   const { isSaved, shareUrl, title, visibility } = trip;
   return (
@@ -30,7 +30,7 @@ export function PublicTripActions({ trip }: PublicTripActionsProps): ReactNode {
         label={isSaved ? strings.explore.saving.saved : strings.explore.saving.save}
         variant={isSaved ? 'secondary' : 'primary'}
         aria-selected={isSaved}
-        onPress={toggleSave}
+        onPress={() => toggleSave(trip)}
         style={styles.mainAction}
       />
       {/* The author of an unlisted trip chooses who gets its link. */}

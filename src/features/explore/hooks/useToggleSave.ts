@@ -1,17 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
-import { toast } from 'sonner-native';
 
 import { useUserScope } from '@/lib/session/hooks';
 import type { UserScope } from '@/lib/session/userScope';
-import { Button } from '@/shared/components/Button';
-import { strings } from '@/shared/constants/strings';
 import { useErrorToast } from '@/shared/hooks/useErrorToast';
 import { playSuccessHaptic } from '@/shared/utils/haptics';
 
 import { setSaveState } from '../services/loadedListings';
 import { sendSaveState } from '../services/publicTrips';
 import { exploreQueryKeys } from '../services/queryKeys';
-import type { SaveableTrip, SaveState } from '../types';
+import type { SaveState } from '../types';
 import { reloadSavedTrips } from './useTripLists';
 
 function invertSaveState({ isSaved, saveCount }: SaveState): SaveState {
@@ -27,11 +24,10 @@ function restartActiveRefetches({ queryClient }: UserScope): Promise<void> {
   });
 }
 
-/** Returns a handler that saves or unsaves `trip` optimistically, and rolls back on failure. */
-export function useToggleSave(trip: SaveableTrip): () => void {
+/** Returns a handler that saves or unsaves a trip optimistically, and rolls back on failure. */
+export function useToggleSave(shareSlug: string): (currentState: SaveState) => void {
   const scope = useUserScope();
   const showError = useErrorToast();
-  const { shareSlug } = trip;
   const mutationKey = ['saveTrip', shareSlug];
 
   const { mutate } = useMutation({
@@ -54,19 +50,8 @@ export function useToggleSave(trip: SaveableTrip): () => void {
     },
   });
 
-  return function toggleSave() {
-    const requestedState = invertSaveState(trip);
-    mutate(requestedState);
-    if (requestedState.isSaved) return playSuccessHaptic();
-
-    function undoRemoval(): void {
-      toast.dismiss(toastId);
-      mutate(invertSaveState(requestedState));
-    }
-
-    // The toast's own action has no button role and a touch target below 44 points.
-    const toastId = toast(strings.explore.saving.removed, {
-      action: <Button variant="link" label={strings.explore.saving.undo} onPress={undoRemoval} />,
-    });
+  return function toggleSave(currentState) {
+    mutate(invertSaveState(currentState));
+    if (!currentState.isSaved) playSuccessHaptic();
   };
 }
