@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -38,6 +39,12 @@ export function TripListPlaceholder(): ReactNode {
       )}
       <EmptyState title={strings.trips.empty.title} message={strings.trips.empty.message}>
         <Button label={strings.trips.empty.action} onPress={() => router.push('/trips/new')} />
+        <Button
+          label={strings.findTrips.title}
+          icon={Sparkles}
+          variant="secondary"
+          onPress={() => router.push('/find-trips')}
+        />
       </EmptyState>
     </>
   );

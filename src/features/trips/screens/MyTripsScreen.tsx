@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -22,6 +23,12 @@ export function MyTripsScreen(): ReactNode {
     <Screen
       header={
         <TabHeader title={strings.trips.title}>
+          <IconButton
+            icon={Sparkles}
+            label={strings.findTrips.title}
+            variant="floating"
+            onPress={() => router.push('/find-trips')}
+          />
           <IconButton
             icon={Plus}
             label={strings.trips.newTrip}

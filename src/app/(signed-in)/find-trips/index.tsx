@@ -1,0 +1,1 @@
+export { FindTripsScreen as default } from '@/features/find-trips';

@@ -1,0 +1,2 @@
+export { FindTripsScreen } from './screens/FindTripsScreen';
+export { ProposalScreen } from './screens/ProposalScreen';
