@@ -40,8 +40,8 @@ test('lists the first failed items with their reason, and counts the rest', asyn
 
   await screen.findByText('6 photos couldn’t be uploaded');
 
-  expect(screen.getAllByText(STORAGE_FULL_REASON)).toHaveLength(4);
-  expect(screen.getByText('and 2 more')).toBeOnTheScreen();
+  expect(screen.getAllByText(STORAGE_FULL_REASON)).toHaveLength(3);
+  expect(screen.getByText('and 3 more')).toBeOnTheScreen();
 });
 
 test('"Retry now" resends an item after a permanent error', async () => {

@@ -14,7 +14,8 @@ import { useItemRecords } from '../hooks/useItemRecords';
 import { formatFailureReason, formatFailureTitle } from '../utils/statusFormat';
 import { countUnsynced } from '../utils/unsyncedCounts';
 
-const MAX_LISTED_ITEMS = 4;
+// More rows would push "Retry now" off a small screen.
+const MAX_LISTED_ITEMS = 3;
 
 interface FailedItemRowProps {
   item: OutboxItem;

@@ -15,7 +15,7 @@ export function useSyncSummary(): SyncSummary {
   const connectionType = useConnectionType();
   const [isWifiOnlyUpload] = usePreference('isWifiOnlyUpload');
   const counts = countUnsynced(items);
-  const waitingItems = items.filter((item) => !hasFailed(item));
+  const waitingItems = items.filter((item) => !hasFailed(item) && !item.isBlocked);
 
   function findNotice(): SyncNotice | null {
     if (connectionType === 'none') return 'offline';
