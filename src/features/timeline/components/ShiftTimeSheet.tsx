@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TimeSheet } from '@/features/spots';
-import { buildSpotTime, getClockTimeMs, type SpotTime } from '@/lib/time/spotTime';
+import { getClockTimeMs, type SpotTime } from '@/lib/time/spotTime';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time/timeZones';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
@@ -14,32 +14,39 @@ import { ListSection } from '@/shared/components/ListSection';
 import { Text } from '@/shared/components/Text';
 import { strings } from '@/shared/constants/strings';
 import { spacing } from '@/shared/constants/theme';
-import { formatDateTime } from '@/shared/utils/dateFormat';
+import { formatDateTime, formatSpotTime } from '@/shared/utils/dateFormat';
 
 import { useTimelineEdit } from '../hooks/useTimelineEdit';
 import { shiftSpotTimes } from '../services/timelineEdits';
 import type { SelectionSheetProps } from '../types';
 import { listSpotIds } from '../utils/dayOrder';
-import { formatTimeShift } from '../utils/timeShiftFormat';
+import { formatTimeShift, shiftSpotTime } from '../utils/timeShift';
 
 const shiftStrings = strings.trips.timeShift;
 
 /** Shifts every selected spot by one duration: whole hours, or the first spot's exact error. */
-export function ShiftTimeSheet({ spots, onSaved, onClose }: SelectionSheetProps): ReactNode {
+export function ShiftTimeSheet({
+  journal,
+  spots,
+  onSaved,
+  onClose,
+}: SelectionSheetProps): ReactNode {
+  const { timeZone } = journal.trip;
   const [shiftMs, setShiftMs] = useState(0);
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
   const shiftTimes = useTimelineEdit({
-    save: (scope) => shiftSpotTimes(scope, listSpotIds(spots), shiftMs),
+    save: (scope) => shiftSpotTimes(scope, listSpotIds(spots), shiftMs, timeZone),
     successMessage: shiftStrings.done(spots.length, formatTimeShift(shiftMs)),
     onSuccess: onSaved,
   });
   const [firstSpot] = spots;
-  const clockTimeMs = getClockTimeMs(firstSpot);
+  const shiftedTime = shiftSpotTime(firstSpot, shiftMs, timeZone);
 
   function selectExactTime(time: SpotTime): void {
     // The picker shows no seconds, so the shift is a whole number of minutes.
     const shiftMinutes =
-      Math.floor(getClockTimeMs(time) / MINUTE_MS) - Math.floor(clockTimeMs / MINUTE_MS);
+      Math.floor(getClockTimeMs(time) / MINUTE_MS) -
+      Math.floor(getClockTimeMs(firstSpot) / MINUTE_MS);
     setShiftMs(shiftMinutes * MINUTE_MS);
     setIsTimeSheetOpen(false);
   }
@@ -47,7 +54,7 @@ export function ShiftTimeSheet({ spots, onSaved, onClose }: SelectionSheetProps)
   if (isTimeSheetOpen) {
     return (
       <TimeSheet
-        time={buildSpotTime(clockTimeMs + shiftMs, firstSpot.utcOffsetMinutes)}
+        time={shiftedTime}
         onSave={selectExactTime}
         onClose={() => setIsTimeSheetOpen(false)}
       />
@@ -75,11 +82,11 @@ export function ShiftTimeSheet({ spots, onSaved, onClose }: SelectionSheetProps)
       </View>
       <ListSection title={shiftStrings.previewTitle(spots.length)}>
         <ListRow
-          label={formatDateTime(clockTimeMs + shiftMs)}
+          label={formatSpotTime(shiftedTime, timeZone, formatDateTime)}
           description={
             shiftMs === 0
               ? shiftStrings.exactTime
-              : shiftStrings.previousTime(formatDateTime(clockTimeMs))
+              : shiftStrings.previousTime(formatSpotTime(firstSpot, timeZone, formatDateTime))
           }
           onPress={() => setIsTimeSheetOpen(true)}
         />

@@ -1,4 +1,4 @@
-import { press, renderApp, screen } from '@dev/jest/renderApp';
+import { fillField, press, renderApp, screen } from '@dev/jest/renderApp';
 import { createSignedInPhone } from '@dev/jest/testPhone';
 import { dragRow, listTimelineItems, openTimeline } from '@dev/jest/timelineScreen';
 import { fireEvent, waitFor } from 'expo-router/testing-library';
@@ -213,6 +213,19 @@ describe('selection', () => {
     await press('Shift 1 spot');
 
     await expectTimelineItems(['Day 1', 'Spot A', 'Spot B', 'Spot C']);
+  });
+
+  test("the first spot's exact time shifts the others by the same duration", async () => {
+    await openTimeline(TWO_DAYS);
+    await selectItems('All of Day 1');
+
+    await press('Shift time');
+    await press('Set its exact date and time');
+    await fillField('Time', '15:30');
+    await press('Save');
+    await press('Shift 2 spots');
+
+    expect(await screen.findByRole('button', { name: '16:30' })).toHaveTextContent(/Spot B/);
   });
 
   test('"Set location" locates every selected spot', async () => {

@@ -2,9 +2,9 @@ import type { Position } from '@/lib/geometry';
 import { updateSpots } from '@/lib/journal/spotEdits';
 import type { Day } from '@/lib/journal/types';
 import type { UserScope } from '@/lib/session/userScope';
-import { buildSpotTime, getClockTimeMs } from '@/lib/time/spotTime';
 
 import { listSpotIds } from '../utils/dayOrder';
+import { shiftSpotTime } from '../utils/timeShift';
 
 /** Stamps every spot of `day`, so that a merge never interleaves the orders of two phones. */
 export function saveDayOrder(scope: UserScope, day: Day): Promise<void> {
@@ -24,15 +24,13 @@ export function clearDayOrder(scope: UserScope, day: Day): Promise<void> {
   }));
 }
 
-/** Adds `shiftMs` to each spot's clock time. Its UTC offset, or the lack of one, stays. */
 export function shiftSpotTimes(
   scope: UserScope,
   spotIds: string[],
   shiftMs: number,
+  tripTimeZone: string,
 ): Promise<void> {
-  return updateSpots(scope, spotIds, (spot) =>
-    buildSpotTime(getClockTimeMs(spot) + shiftMs, spot.utcOffsetMinutes),
-  );
+  return updateSpots(scope, spotIds, (spot) => shiftSpotTime(spot, shiftMs, tripTimeZone));
 }
 
 /** Also clears `cityOverride`, which named the previous position. */
