@@ -1,5 +1,5 @@
-import { cloneElement, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { cloneElement, type ReactElement, type ReactNode, type Ref } from 'react';
+import { type FlatList, StyleSheet, View } from 'react-native';
 import ReorderableList, {
   type ReorderableListProps,
   type ReorderableListReorderEvent,
@@ -22,6 +22,7 @@ interface TimelineListProps<TripDay extends Day> extends TimelineProps<TripDay> 
   timeZone: string;
   header: ReactElement;
   bottomPadding: number;
+  listRef: Ref<FlatList<TimelineItem<TripDay>>>;
   onScroll: ReorderableListProps<unknown>['onScroll'];
 }
 
@@ -31,6 +32,7 @@ export function TimelineList<TripDay extends Day>({
   header,
   emptyState,
   bottomPadding,
+  listRef,
   editing,
   SpotBadge,
   renderDaySummary,
@@ -79,6 +81,7 @@ export function TimelineList<TripDay extends Day>({
   return (
     <ReorderableList
       {...listProps}
+      ref={listRef}
       data={items}
       keyExtractor={(item) => item.key}
       renderItem={({ item }) => renderItem(item)}
@@ -91,7 +94,8 @@ export function TimelineList<TripDay extends Day>({
         enabled: !isDragging,
         progressViewOffset: insets.top,
       })}
-      windowSize={7}
+      // The dragged row is visible only while its original position is inside the render window.
+      windowSize={isDragging ? 21 : 7}
       contentContainerStyle={[styles.grow, { paddingBottom: bottomPadding }]}
     />
   );

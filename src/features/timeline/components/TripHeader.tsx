@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FigureRow } from '@/shared/components/FigureRow';
@@ -13,8 +13,8 @@ import { useColors } from '@/shared/theme/ThemeContext';
 import { formatDateRange } from '@/shared/utils/dateFormat';
 import { DISTANCE_UNIT, formatDistanceValue, formatNumber } from '@/shared/utils/numberFormat';
 
+import { useTopBarHeight } from '../hooks/useTopBarHeight';
 import type { TripOverview } from '../types';
-import { TOP_BAR_HEIGHT } from './TripTopBar';
 
 /** Excludes the status bar. */
 export const COVER_HEIGHT = 224;
@@ -25,7 +25,8 @@ interface TripHeaderProps {
   subtitle: ReactNode;
   intro: ReactNode;
   tabs: ReactNode;
-  onCoverLayout: (height: number) => void;
+  onLayout: (event: LayoutChangeEvent) => void;
+  onCoverLayout: (event: LayoutChangeEvent) => void;
 }
 
 export function TripHeader({
@@ -33,22 +34,24 @@ export function TripHeader({
   subtitle,
   intro,
   tabs,
+  onLayout,
   onCoverLayout,
 }: TripHeaderProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const topBarHeight = useTopBarHeight();
   const { title, summary, startDate, endDate } = trip;
   const { dayCount, spotCount, cityCount, distanceKm } = trip.figures;
   return (
-    <>
+    <View onLayout={onLayout}>
       <View
-        onLayout={(event) => onCoverLayout(event.nativeEvent.layout.height)}
+        onLayout={onCoverLayout}
         style={[styles.cover, { minHeight: insets.top + COVER_HEIGHT }]}
       >
         <TripCover photo={trip.cover} />
         <LinearGradient
           colors={[colors.backdrop, 'transparent']}
-          style={{ height: insets.top + TOP_BAR_HEIGHT }}
+          style={{ height: topBarHeight }}
         />
         <PhotoScrim>
           <Text
@@ -84,7 +87,7 @@ export function TripHeader({
         )}
         {tabs}
       </View>
-    </>
+    </View>
   );
 }
 

@@ -14,7 +14,8 @@ import { spacing } from '@/shared/constants/theme';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { goBack } from '@/shared/utils/navigation';
 
-export const TOP_BAR_HEIGHT = 60;
+import { useTopBarHeight } from '../hooks/useTopBarHeight';
+
 const FADE_DURATION_MS = 150;
 
 export function BackButton(): ReactNode {
@@ -39,8 +40,9 @@ interface TopBarProps {
 export function TopBar({ title, leading, children }: TopBarProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const height = useTopBarHeight();
   return (
-    <View style={[styles.bar, { height: insets.top + TOP_BAR_HEIGHT, paddingTop: insets.top }]}>
+    <View style={[styles.bar, { height, paddingTop: insets.top }]}>
       {title !== undefined && (
         <Animated.View
           entering={FadeIn.duration(FADE_DURATION_MS)}

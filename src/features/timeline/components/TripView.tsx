@@ -1,8 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { TripMap } from '@/features/map';
 import type { Day } from '@/lib/journal/types';
@@ -10,11 +9,14 @@ import { Screen } from '@/shared/components/Screen';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { strings } from '@/shared/constants/strings';
 import { shadows, spacing } from '@/shared/constants/theme';
+import { useColors } from '@/shared/theme/ThemeContext';
 
+import { useHeaderScroll } from '../hooks/useHeaderScroll';
 import type { TimelineProps, TripOverview, TripViewName } from '../types';
+import type { TimelineItem } from '../utils/timelineItems';
 import { TimelineList } from './TimelineList';
 import { TripHeader } from './TripHeader';
-import { BackButton, TOP_BAR_HEIGHT, TripTopBar } from './TripTopBar';
+import { BackButton, TripTopBar } from './TripTopBar';
 
 interface TripViewProps<TripDay extends Day> extends TimelineProps<TripDay> {
   trip: TripOverview;
@@ -47,12 +49,10 @@ export function TripView<TripDay extends Day>({
   ...timelineProps
 }: TripViewProps<TripDay>): ReactNode {
   const insets = useSafeAreaInsets();
-  const coverEndOffset = useSharedValue(Infinity);
-  const [isCoverVisible, setIsCoverVisible] = useState(true);
-  const handleScroll = useAnimatedScrollHandler(({ contentOffset }) => {
-    const isVisible = contentOffset.y < coverEndOffset.get();
-    if (isVisible !== isCoverVisible) scheduleOnRN(setIsCoverVisible, isVisible);
-  });
+  const colors = useColors();
+  const isSelecting = Boolean(timelineProps.editing?.selectedIds);
+  const { listRef, isCoverVisible, onScroll, onCoverLayout, onHeaderLayout } =
+    useHeaderScroll<TimelineItem<TripDay>>(isSelecting);
   const tabProps = { labels: strings.journal.views, value: view, onChange: onViewChange };
 
   return (
@@ -78,18 +78,26 @@ export function TripView<TripDay extends Day>({
           <TimelineList
             {...timelineProps}
             timeZone={trip.timeZone}
-            bottomPadding={spacing.sm + (footer ? 0 : insets.bottom)}
-            onScroll={handleScroll}
+            bottomPadding={spacing.lg + (footer ? 0 : insets.bottom)}
+            listRef={listRef}
+            onScroll={onScroll}
             header={
               <TripHeader
                 trip={trip}
                 subtitle={subtitle}
                 intro={intro}
                 tabs={<SegmentedControl {...tabProps} />}
-                onCoverLayout={(height) => coverEndOffset.set(height - insets.top - TOP_BAR_HEIGHT)}
+                onLayout={onHeaderLayout}
+                onCoverLayout={onCoverLayout}
               />
             }
           />
+          {footer && (
+            <LinearGradient
+              colors={[`${colors.background}00`, colors.background]}
+              style={styles.footerFade}
+            />
+          )}
         </Screen>
       </View>
       {view === 'map' && (
@@ -116,5 +124,6 @@ export function TripView<TripDay extends Day>({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  footerFade: { height: spacing.screen, marginTop: -spacing.screen, pointerEvents: 'none' },
   floatingTabs: { flex: 1, boxShadow: shadows.floating },
 });

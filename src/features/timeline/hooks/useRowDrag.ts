@@ -5,6 +5,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { playSelectionHaptic } from '@/shared/utils/haptics';
 
+import { useTopBarHeight } from './useTopBarHeight';
+
 export const LONG_PRESS_DELAY_MS = 400;
 // An active pan cancels the row's press, so it must activate after the long press has fired.
 const PAN_ACTIVATION_DELAY_MS = LONG_PRESS_DELAY_MS + 50;
@@ -21,6 +23,7 @@ interface RowDrag {
     | 'shouldUpdateActiveItem'
     | 'cellAnimations'
     | 'extraData'
+    | 'autoscrollThresholdOffset'
   >;
 }
 
@@ -29,6 +32,7 @@ const CELL_ANIMATIONS = { opacity: 1 };
 
 /** Configures a ReorderableList so that dragging leaves scrolling and the back swipe intact. */
 export function useRowDrag(isEnabled: boolean): RowDrag {
+  const topBarHeight = useTopBarHeight();
   const [isDragging, setIsDragging] = useState(false);
   const [resetCount, resetCells] = useReducer((count: number) => count + 1, 0);
 
@@ -59,6 +63,7 @@ export function useRowDrag(isEnabled: boolean): RowDrag {
       shouldUpdateActiveItem: true,
       cellAnimations: CELL_ANIMATIONS,
       extraData: resetCount,
+      autoscrollThresholdOffset: { start: topBarHeight },
     },
   };
 }
