@@ -48,3 +48,14 @@ test('first trip', async ({ app }) => {
   await app.waitForText('Synced');
   await app.capture('my-trips-long-title');
 });
+
+test('editing a trip', async ({ app }) => {
+  await app.open('/');
+  await app.press(/48 spots/);
+  await app.press('More');
+  await app.press('Edit trip');
+  await app.capture('trip-form-edit');
+
+  await app.press('Delete trip');
+  await app.capture('trip-form-delete');
+});
