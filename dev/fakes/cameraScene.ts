@@ -1,4 +1,4 @@
-import { ImageFormat, Skia, TileMode } from '@shopify/react-native-skia';
+import { ImageFormat, Skia } from '@shopify/react-native-skia';
 
 import type { CameraFacing } from '@/lib/adapters/camera';
 
@@ -6,6 +6,7 @@ import { buildJpegDataUri } from './dataUri';
 
 const WIDTH = 600;
 const HEIGHT = 800;
+const SKY_BAND_HEIGHT = 85;
 const JPEG_QUALITY_PERCENT = 90;
 
 interface Scene {
@@ -16,7 +17,7 @@ interface Scene {
 
 const SCENES: Record<CameraFacing, Scene> = {
   back: {
-    skyColors: ['#5E8FBF', '#F6D3A5', '#EE8F62'],
+    skyColors: ['#7FA3C6', '#9DB1C4', '#C2BFBC', '#E6CDAE', '#F6C596', '#F2A676'],
     shapes: [
       ['#FFF1CF', 'M340 400a70 70 0 1 0 140 0a70 70 0 1 0 -140 0Z'],
       ['#8A7F9E', 'M0 380L90 320L190 410L270 380L400 500H0Z'],
@@ -28,7 +29,7 @@ const SCENES: Record<CameraFacing, Scene> = {
     ],
   },
   front: {
-    skyColors: ['#7FB2DC', '#E3F0F5', '#E3F0F5'],
+    skyColors: ['#7FB2DC', '#95C0E2', '#ADCFE8', '#C8E0EF', '#E3F0F5'],
     shapes: [
       ['#7E93AD', 'M0 470L150 280L290 440L430 240L600 450V800H0Z'],
       ['#6E9A6B', 'M0 560Q200 460 600 580V800H0Z'],
@@ -45,18 +46,14 @@ export function drawCameraScene(facing: CameraFacing): string {
   const surface = Skia.Surface.Make(WIDTH, HEIGHT)!;
   const canvas = surface.getCanvas();
 
-  const skyPaint = Skia.Paint();
-  const [top, bottom] = [Skia.Point(0, 0), Skia.Point(0, HEIGHT)];
-  const gradientColors = skyColors.map((color) => Skia.Color(color));
-  skyPaint.setShader(
-    Skia.Shader.MakeLinearGradient(top, bottom, gradientColors, null, TileMode.Clamp),
-  );
-  canvas.drawPaint(skyPaint);
-
-  const shapePaint = Skia.Paint();
+  const paint = Skia.Paint();
+  for (const [index, color] of skyColors.entries()) {
+    paint.setColor(Skia.Color(color));
+    canvas.drawRect(Skia.XYWHRect(0, index * SKY_BAND_HEIGHT, WIDTH, HEIGHT), paint);
+  }
   for (const [color, svgPath] of shapes) {
-    shapePaint.setColor(Skia.Color(color));
-    canvas.drawPath(Skia.Path.MakeFromSVGString(svgPath)!, shapePaint);
+    paint.setColor(Skia.Color(color));
+    canvas.drawPath(Skia.Path.MakeFromSVGString(svgPath)!, paint);
   }
 
   const jpeg = surface.makeImageSnapshot().encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY_PERCENT);

@@ -82,7 +82,9 @@ export interface ImportState {
   drafts: SpotDraft[];
   /** The draft in the Editor or in Describe. */
   draftIndex: number;
-  /** What "Save all" is asking before it saves. */
+  /** The draft that the requested save covers, or null for "Save all". */
+  requestedDraftId: string | null;
+  /** What the user must answer before the requested save. */
   question: 'time' | 'location' | null;
   progress: ImportProgress;
   readFailures: ImportFailure[];

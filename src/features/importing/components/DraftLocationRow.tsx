@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LocationChoices, LocationSheet } from '@/features/spots';
 import type { Position } from '@/lib/geometry';
+import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
 import { strings } from '@/shared/constants/strings';
 import { spacing } from '@/shared/constants/theme';
@@ -30,9 +31,20 @@ export function DraftLocationRow({ draft, drafts, trip, onChange }: DraftRowProp
   if (needsLocation(draft)) {
     return (
       <>
-        <ListRow icon={MapPinOff} label={texts.missing} />
+        <ListRow
+          icon={MapPinOff}
+          label={texts.missing}
+          trailing={
+            <Button
+              variant="link"
+              label={strings.spots.location.skip}
+              onPress={() => savePosition(null)}
+              style={styles.skipButton}
+            />
+          }
+        />
         <View style={styles.choices}>
-          <LocationChoices {...choices} onSkip={() => savePosition(null)} />
+          <LocationChoices {...choices} />
         </View>
       </>
     );
@@ -57,6 +69,7 @@ export function DraftLocationRow({ draft, drafts, trip, onChange }: DraftRowProp
 }
 
 const styles = StyleSheet.create({
+  skipButton: { marginVertical: -spacing.xs },
   choices: {
     marginTop: -spacing.sm,
     paddingLeft: spacing.lg,

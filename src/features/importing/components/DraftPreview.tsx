@@ -1,9 +1,10 @@
+import ImageMinus from 'lucide-react-native/icons/image-minus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DeviceImage } from '@/features/library';
+import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { Icon } from '@/shared/components/Icon';
 import { IconButton } from '@/shared/components/IconButton';
 import { Photo } from '@/shared/components/Photo';
@@ -26,6 +27,7 @@ interface DraftPreviewProps {
 
 export function DraftPreview({ draft, onEdit, onRemove }: DraftPreviewProps): ReactNode {
   const styles = useStyles();
+  const [isRemovalSheetOpen, setIsRemovalSheetOpen] = useState(false);
   const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   return (
     <View style={[styles.preview, { height }]}>
@@ -39,7 +41,24 @@ export function DraftPreview({ draft, onEdit, onRemove }: DraftPreviewProps): Re
         <DeviceImage uri={draft.thumbnailUri} style={StyleSheet.absoluteFill} />
       )}
       {onRemove && (
-        <IconButton icon={Trash} label={texts.leaveOut} variant="floating" onPress={onRemove} />
+        <IconButton
+          icon={ImageMinus}
+          label={texts.removal.action}
+          variant="floating"
+          onPress={() => setIsRemovalSheetOpen(true)}
+        />
+      )}
+      {onRemove && isRemovalSheetOpen && (
+        <ConfirmSheet
+          title={texts.removal.title}
+          message={texts.removal.message}
+          confirmLabel={texts.removal.confirm}
+          onConfirm={() => {
+            setIsRemovalSheetOpen(false);
+            onRemove();
+          }}
+          onClose={() => setIsRemovalSheetOpen(false)}
+        />
       )}
       <Touchable onPress={onEdit} style={styles.editButton}>
         <Icon icon={SlidersHorizontal} size={16} />

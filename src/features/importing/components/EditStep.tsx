@@ -25,8 +25,8 @@ export function EditStep({ store, draft }: EditStepProps): ReactNode {
   const saveAll = useImportAction(store.saveAll);
 
   function closeEditor(): void {
-    // Before the first Describe, the import holds nothing that the user entered.
-    if (drafts.some((other) => other.hasOpenedDescribe)) store.openDescribe(draftIndex);
+    const isStarted = drafts.some((other) => other.hasOpenedDescribe || other.savedSpot);
+    if (isStarted) store.openDescribe(draftIndex);
     else store.returnToPicker();
   }
 

@@ -12,7 +12,7 @@ import { useImportAction } from '../hooks/useImportAction';
 import type { ImportStore } from '../services/importStore';
 import type { SpotDraft } from '../types';
 import { findMapStartPosition, needsLocation, suggestPosition } from '../utils/draftLocations';
-import { listUnsavedDrafts } from '../utils/importState';
+import { listRequestedDrafts } from '../utils/importState';
 
 const texts = strings.importing.location;
 
@@ -20,10 +20,10 @@ interface LocationQuestionSheetProps {
   store: ImportStore;
 }
 
-/** Asks once, during "Save all", about every photo without a location. */
+/** Asks once, before a save, about all its photos without a location. */
 export function LocationQuestionSheet({ store }: LocationQuestionSheetProps): ReactNode {
   const state = useStore(store);
-  const drafts = listUnsavedDrafts(state).filter(needsLocation);
+  const drafts = listRequestedDrafts(state).filter(needsLocation);
   const getNearbyPosition = (draft: SpotDraft): Position | null =>
     suggestPosition(draft, state.drafts, state.trip) ?? null;
   const nearbyCount = drafts.filter(getNearbyPosition).length;
@@ -33,7 +33,7 @@ export function LocationQuestionSheet({ store }: LocationQuestionSheetProps): Re
         const position = getPosition(draft);
         store.changeDraft(draft.id, { position, isLocationSkipped: position === null });
       }
-      return store.saveAll();
+      return store.continueSave();
     },
   );
 

@@ -12,7 +12,7 @@ import { formatDateTime, formatSpotTime } from '@/shared/utils/dateFormat';
 import { useImportAction } from '../hooks/useImportAction';
 import type { ImportStore } from '../services/importStore';
 import type { TimeIssue } from '../types';
-import { listUnsavedTimeIssues } from '../utils/importState';
+import { listRequestedTimeIssues } from '../utils/importState';
 import { PhotoRow } from './PhotoRow';
 
 const texts = strings.importing.time;
@@ -22,16 +22,16 @@ interface TimeQuestionSheetProps {
   store: ImportStore;
 }
 
-/** Asks once, during "Save all", about every photo whose time is missing or implausible. */
+/** Asks once, before a save, about all its photos whose time is missing or implausible. */
 export function TimeQuestionSheet({ store }: TimeQuestionSheetProps): ReactNode {
   const state = useStore(store);
-  const issues = listUnsavedTimeIssues(state);
+  const issues = listRequestedTimeIssues(state);
   const hasNeighbours = issues.some((issue) => issue.neighbourTime);
   const saveWithTimes = useImportAction((getTime: (issue: TimeIssue) => SpotTime) => {
     for (const issue of issues) {
       store.changeDraft(issue.draft.id, { time: getTime(issue), timeSource: 'confirmed' });
     }
-    return store.saveAll();
+    return store.continueSave();
   });
 
   return (

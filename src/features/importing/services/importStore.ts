@@ -17,7 +17,7 @@ import type {
 } from '../types';
 import {
   changeDraft,
-  findSaveAllPrompt,
+  findSavePrompt,
   INITIAL_IMPORT_STATE,
   listUnsavedDrafts,
   markDraftSaved,
@@ -41,10 +41,12 @@ export interface ImportStore extends StoreApi<ImportState> {
   applyEdit(draft: SpotDraft, recipe: EditRecipe | null): Promise<void>;
   changeDraft(draftId: string, changes: DraftChanges): void;
   removeCurrentDraft(): void;
-  /** Commits one draft, then opens the next unsaved one. */
+  /** Requests the save of one draft, after which the next unsaved one opens. */
   saveDraft(draftId: string): Promise<void>;
-  /** Asks the next open question or, with none left, commits every unsaved draft. */
+  /** Requests the save of every unsaved draft. */
   saveAll(): Promise<void>;
+  /** Asks the next open question of the requested save or, with none left, commits it. */
+  continueSave(): Promise<void>;
   dismissQuestion(): void;
   /** Stops reading or saving. Saved spots remain. */
   stopProcessing(): void;
@@ -117,6 +119,14 @@ export function createImportStore(
     }
   }
 
+  async function requestSave(draftId: string | null): Promise<void> {
+    setState({ requestedDraftId: draftId, question: null });
+    const prompt = findSavePrompt(getState());
+    if (prompt) setState(prompt);
+    else
+      await saveMutex.runExclusive(() => (draftId ? saveOneDraft(draftId) : saveUnsavedDrafts()));
+  }
+
   return {
     ...store,
     async startWithAssets(assets) {
@@ -152,12 +162,9 @@ export function createImportStore(
     },
     changeDraft: (draftId, changes) => setState(changeDraft(getState(), draftId, changes)),
     removeCurrentDraft: () => setState(removeCurrentDraft),
-    saveDraft: (draftId) => saveMutex.runExclusive(() => saveOneDraft(draftId)),
-    async saveAll() {
-      const prompt = findSaveAllPrompt(getState());
-      setState(prompt ?? { question: null });
-      if (!prompt) await saveMutex.runExclusive(saveUnsavedDrafts);
-    },
+    saveDraft: requestSave,
+    saveAll: () => requestSave(null),
+    continueSave: () => requestSave(getState().requestedDraftId),
     dismissQuestion: () => setState({ question: null }),
     stopProcessing() {
       abortController.abort();

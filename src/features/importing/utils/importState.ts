@@ -20,6 +20,7 @@ export const INITIAL_IMPORT_STATE: ImportState = {
   offeredTimeZone: null,
   drafts: [],
   draftIndex: 0,
+  requestedDraftId: null,
   question: null,
   progress: { completedCount: 0, totalCount: 0 },
   readFailures: [],
@@ -30,8 +31,16 @@ export function listUnsavedDrafts({ drafts }: ImportState): SpotDraft[] {
   return drafts.filter((draft) => !draft.isSaved);
 }
 
-export function listUnsavedTimeIssues({ drafts, trip }: ImportState): TimeIssue[] {
-  return findTimeIssues(drafts, trip).filter(({ draft }) => !draft.isSaved);
+export function listRequestedDrafts(state: ImportState): SpotDraft[] {
+  const { requestedDraftId } = state;
+  return listUnsavedDrafts(state).filter(({ id }) => !requestedDraftId || id === requestedDraftId);
+}
+
+export function listRequestedTimeIssues(state: ImportState): TimeIssue[] {
+  const requestedDrafts = listRequestedDrafts(state);
+  return findTimeIssues(state.drafts, state.trip).filter(({ draft }) =>
+    requestedDrafts.includes(draft),
+  );
 }
 
 /** Switches a zone that the user never chose for a trip's first photos, and otherwise offers it. */
@@ -87,11 +96,11 @@ export function removeCurrentDraft(state: ImportState): StateChanges {
   return { drafts, ...openNextDraft({ ...state, drafts }) };
 }
 
-/** Returns what the user must correct or answer before "Save all" can save, or null. */
-export function findSaveAllPrompt(state: ImportState): StateChanges | null {
+/** Returns what the user must correct or answer before the requested save, or null. */
+export function findSavePrompt(state: ImportState): StateChanges | null {
   const invalidIndex = state.drafts.findIndex((draft) => getDescriptionError(draft.description));
   if (invalidIndex >= 0) return openDescribe(state, invalidIndex);
   // Times come first, because the suggested locations depend on them.
-  if (listUnsavedTimeIssues(state).length > 0) return { question: 'time' };
-  return listUnsavedDrafts(state).some(needsLocation) ? { question: 'location' } : null;
+  if (listRequestedTimeIssues(state).length > 0) return { question: 'time' };
+  return listRequestedDrafts(state).some(needsLocation) ? { question: 'location' } : null;
 }

@@ -44,7 +44,12 @@ export const importingStrings = {
     thumbnailLabel: (number: number, isSaved: boolean) =>
       isSaved ? `Photo ${number}, saved` : `Photo ${number}`,
     edit: 'Edit',
-    leaveOut: 'Leave this photo out',
+    removal: {
+      action: 'Leave this photo out',
+      title: 'Leave this photo out?',
+      message: 'It stays in your photo library, but won’t be added to this trip.',
+      confirm: 'Leave out',
+    },
     descriptionLabel: 'Description',
     descriptionPlaceholder: 'What do you want to remember?',
     nextPhoto: 'Next photo',
@@ -87,7 +92,7 @@ export const importingStrings = {
   result: {
     added: (count: number) => `${photoCount(count)} added`,
     failedTitle: (count: number) => `${photoCount(count)} couldn’t be added`,
-    noneAdded: 'Your trip hasn’t changed.',
+    noneAdded: 'Nothing was added to your trip.',
     othersAdded: (count: number) =>
       count > 1 ? `The other ${count} are in your trip.` : 'The other one is in your trip.',
   },
