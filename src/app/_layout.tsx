@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useProfileRefresh } from '@/features/account';
+import { usePendingTripLink } from '@/features/auth';
 import { useNativeAppearance } from '@/features/settings';
 import { useSessionState } from '@/lib/session/hooks';
 import { AppProviders } from '@/shared/components/AppProviders';
@@ -12,10 +13,10 @@ export { CrashScreen as ErrorBoundary } from '@/features/settings';
 function RootStack(): ReactNode {
   const isSignedIn = useSessionState().status === 'signedIn';
   useProfileRefresh();
+  usePendingTripLink();
 
   return (
-    // With `lastUnhandled`, a link that the guard refused opens after sign-in.
-    <Stack screenOptions={{ headerShown: false }} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+    <Stack screenOptions={{ headerShown: false }}>
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="(signed-in)" />
       </Stack.Protected>
