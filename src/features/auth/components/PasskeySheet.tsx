@@ -12,7 +12,7 @@ interface PasskeySheetProps {
   onClose: () => void;
 }
 
-/** The system never reveals whether a passkey exists, so the user chooses the flow. */
+/** iOS does not reveal whether a passkey exists, so the user chooses the flow. */
 export function PasskeySheet({ onSelect, onClose }: PasskeySheetProps): ReactNode {
   const texts = strings.auth.passkey;
   return (

@@ -9,6 +9,7 @@ import { Text } from '@/shared/components/Text';
 import { strings } from '@/shared/constants/strings';
 import { spacing } from '@/shared/constants/theme';
 
+import { SignedOutQueryProvider } from '../components/SignedOutQueryProvider';
 import { SignInButtons } from '../components/SignInButtons';
 
 export function SignInScreen(): ReactNode {
@@ -25,7 +26,9 @@ export function SignInScreen(): ReactNode {
         </Text>
       </View>
       {status === 'expired' && <Banner message={strings.auth.sessionExpired} />}
-      <SignInButtons />
+      <SignedOutQueryProvider>
+        <SignInButtons />
+      </SignedOutQueryProvider>
       <Text variant="caption" color="textSecondary" align="center">
         {strings.auth.privacyNote}
       </Text>

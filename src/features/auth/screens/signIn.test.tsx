@@ -218,6 +218,20 @@ describe('passkey', () => {
   });
 });
 
+test('offers the providers if an expired session closes while they load', async () => {
+  const { phone, account } = await createSignedInPhone();
+  await account.api.POST('/auth/logout');
+  const { runtime } = renderApp(phone);
+  phone.connectivity.setInterceptor(async (request, forward) => {
+    if (request.url.endsWith('/auth/methods')) runtime.queryClient.clear();
+    return forward();
+  });
+
+  await screen.findByText(/Please sign in again/);
+
+  expect(await screen.findByText('Continue with Facebook')).toBeOnTheScreen();
+});
+
 describe('a trip link', () => {
   async function createTripLink() {
     const author = await signInTestAccount(testServer);

@@ -63,7 +63,7 @@ export const authStrings = {
       'There’s no Waypost passkey on this phone. Choose another way, or create an account.',
     passkey_exists: 'This phone already has a passkey for your account.',
     passkey_unavailable:
-      'This phone couldn’t use a passkey. Check that it has a screen lock, then try again.',
+      'This phone couldn’t use a passkey. Set up face or fingerprint unlock, then try again.',
     identity_taken: 'That already opens another Waypost account. Remove it there first.',
     last_sign_in_method: 'Add another way to sign in before you remove this one.',
     too_many_sign_in_methods: 'You can’t add any more methods. Remove one first.',
