@@ -1,5 +1,6 @@
 import * as L from 'leaflet';
 
+import { buildRoutePath, wrapLongitude } from '../../../src/lib/map/routePath';
 import type { Spot } from '../spots';
 
 export interface RoutePoint {
@@ -18,9 +19,8 @@ export function buildRoute(spots: Spot[]): RoutePoint[] {
   for (const spot of spots) {
     const { lat, lon, placeName = '' } = spot.figure.dataset;
     if (!lat || !lon) continue;
-    const previousLon = route.at(-1)?.position.lng ?? Number(lon);
-    const turnCount = Math.round((previousLon - Number(lon)) / 360);
-    route.push({ spot, placeName, position: L.latLng(Number(lat), Number(lon) + turnCount * 360) });
+    const continuousLon = wrapLongitude(Number(lon), route.at(-1)?.position.lng);
+    route.push({ spot, placeName, position: L.latLng(Number(lat), continuousLon) });
   }
   return route;
 }
@@ -45,6 +45,12 @@ export function clusterRoute(route: RoutePoint[], zoom: number, spacingPx: numbe
 
 export function getPositions(points: RoutePoint[]): L.LatLng[] {
   return points.map(({ position }) => position);
+}
+
+/** Returns the line through `points`, with the same great-circle arcs as the app's map. */
+export function buildLine(points: RoutePoint[]): L.LatLng[] {
+  const positions = points.map(({ position }) => ({ lat: position.lat, lon: position.lng }));
+  return buildRoutePath(positions).map(({ lat, lon }) => L.latLng(lat, lon));
 }
 
 /** Returns the points of `daySection`, preceded by the point from which the traveller arrived. */

@@ -15,7 +15,7 @@ import {
   MAX_ZOOM,
 } from './camera';
 import { addMarkerLayer } from './markers';
-import { buildRoute, getDayLeg, getPositions, type Cluster, type RoutePoint } from './route';
+import { buildLine, buildRoute, getDayLeg, type Cluster, type RoutePoint } from './route';
 
 export function createRouteMap(panel: HTMLElement, spots: Spot[], lightbox: Lightbox): void {
   const container = getElement(panel, '.route-map');
@@ -31,7 +31,7 @@ export function createRouteMap(panel: HTMLElement, spots: Spot[], lightbox: Ligh
   map.attributionControl.setPrefix(false);
   L.control.scale({ imperial: false }).addTo(map);
   const baseLayer = createBaseLayer(container.dataset.tileUrl).addTo(map);
-  L.polyline(getPositions(route), { className: 'route-line', interactive: false }).addTo(map);
+  L.polyline(buildLine(route), { className: 'route-line', interactive: false }).addTo(map);
   const dayLine = L.polyline([], { className: 'day-line', interactive: false }).addTo(map);
   // A segment of zero length with round caps draws a dot, for positions merged into a cluster.
   const dotSegments = route.map(({ position }) => [position, position]);
@@ -55,7 +55,7 @@ export function createRouteMap(panel: HTMLElement, spots: Spot[], lightbox: Ligh
 
   function showDay(daySection: HTMLElement | undefined): void {
     const dayLeg = daySection ? getDayLeg(route, daySection) : [];
-    dayLine.setLatLngs(getPositions(dayLeg));
+    dayLine.setLatLngs(buildLine(dayLeg));
     panel.classList.toggle('has-day-line', dayLeg.length > 0);
     flyToView(map, dayLeg.length > 0 ? getDayView(map, route, dayLeg) : getRouteView(map, route));
   }
