@@ -2,6 +2,8 @@ import { FormikProvider, useFormik } from 'formik';
 import Globe from 'lucide-react-native/icons/globe';
 import { type ReactNode, useState } from 'react';
 
+import { HomeAreaOffer } from '@/features/sharing';
+import { MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH } from '@/lib/limits';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { DiscardGuard } from '@/shared/components/DiscardGuard';
@@ -11,7 +13,6 @@ import { ListRow } from '@/shared/components/ListRow';
 import { NavigationBar } from '@/shared/components/NavigationBar';
 import { Screen } from '@/shared/components/Screen';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
-import { MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH } from '@/lib/limits';
 import { strings } from '@/shared/constants/strings';
 import { useErrorToast } from '@/shared/hooks/useErrorToast';
 import { formatTimeZone } from '@/shared/utils/dateFormat';
@@ -94,6 +95,7 @@ export function TripForm({ title, initialValues, onSave, children }: TripFormPro
             onChange={(value) => void form.setFieldValue('visibility', value)}
           />
         </FieldFrame>
+        {visibility !== 'private' && <HomeAreaOffer />}
         <FieldFrame label={formStrings.timeZoneLabel} hint={formStrings.timeZoneHint}>
           <Card>
             <ListRow

@@ -76,6 +76,14 @@ test('the time zone search ignores case and accents', async () => {
   expect(await readSyncedTrip(account)).toMatchObject({ timeZone: 'America/Sao_Paulo' });
 });
 
+test('making a trip public offers to hide the home area', async () => {
+  await openNewTripForm();
+
+  await press('Public', 'radio');
+
+  expect(await screen.findByText('Hide my home area')).toBeOnTheScreen();
+});
+
 test('closing the form with typed text asks first', async () => {
   await openNewTripForm();
   await fillField('Title', 'Lisbon Week');
