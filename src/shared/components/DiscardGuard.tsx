@@ -2,8 +2,7 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 
-import { strings } from '../constants/strings';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 
 interface DiscardGuardProps {
   hasUnsavedChanges: boolean;
@@ -12,23 +11,16 @@ interface DiscardGuardProps {
 }
 
 /** Asks before the screen is left with unsaved changes, by a button, a gesture or Android's back. */
-export function DiscardGuard({
-  hasUnsavedChanges,
-  title = strings.common.discard.title,
-  message = strings.common.discard.message,
-}: DiscardGuardProps): ReactNode {
+export function DiscardGuard({ hasUnsavedChanges, title, message }: DiscardGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
   if (!blockedAction) return null;
 
   return (
-    <ConfirmSheet
+    <DiscardSheet
       title={title}
       message={message}
-      confirmLabel={strings.common.discard.confirm}
-      cancelLabel={strings.common.discard.cancel}
-      isDestructive
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />

@@ -3,11 +3,7 @@ import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { PhotoSize } from '@/lib/photos/photoFiles';
-import {
-  findLocalPhotoSource,
-  getPhotoSource,
-  type PhotoReference,
-} from '@/lib/photos/photoSources';
+import { getPhotoSource, type PhotoReference } from '@/lib/photos/photoSources';
 import { useUserScope } from '@/lib/session/hooks';
 
 import { useColors } from '../theme/ThemeContext';
@@ -33,7 +29,7 @@ export function Photo({
   return (
     <Image
       source={getPhotoSource(scope, photo, size)}
-      placeholder={size === 'small' ? undefined : findLocalPhotoSource(scope, photo, 'small')}
+      placeholder={size === 'small' ? undefined : getPhotoSource(scope, photo, 'small')}
       contentFit={contentFit}
       placeholderContentFit={contentFit}
       transition={isMotionReduced ? 0 : FADE_DURATION_MS}

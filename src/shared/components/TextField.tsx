@@ -10,6 +10,8 @@ import { FieldFrame } from './FieldFrame';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
+const LINE_HEIGHT = 22;
+
 export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Gives the label to screen readers only. */
@@ -112,6 +114,14 @@ const useStyles = createThemedStyles((colors) => ({
     outlineWidth: 0,
   },
   singleLineInput: { flex: 1, minWidth: 0, alignSelf: 'stretch' },
-  multilineInput: { minHeight: 72, maxHeight: 200, lineHeight: 22, textAlignVertical: 'top' },
+  multilineInput: {
+    minHeight: 3 * LINE_HEIGHT,
+    maxHeight: 8 * LINE_HEIGHT,
+    marginTop: spacing.md,
+    marginBottom: spacing.xs,
+    paddingVertical: 0,
+    lineHeight: LINE_HEIGHT,
+    textAlignVertical: 'top',
+  },
   multilineCounter: { paddingBottom: spacing.sm },
 }));
