@@ -14,8 +14,11 @@
     <li>Your trips, with each spot’s photo, description, time and position. Hidden camera data is removed from a photo before we store it.</li>
     <li>The rough position of your home area, if you choose to hide it.</li>
     <li>The trips you save or report, and the travellers you block.</li>
-    <li>The message and address of each postcard you send.</li>
+    <li>The picture, message and address of each postcard you send.</li>
   </ul>
+
+  <h2>Find my trips</h2>
+  <p>Find my trips looks through your photos on your phone. To name a trip it suggests, it sends us a few positions, rounded to about 1 km, which we don’t keep. No photo leaves your phone until you create the trip.</p>
 
   <h2>Who can see a trip</h2>
   <ul>
@@ -23,7 +26,7 @@
     <li><strong>Unlisted:</strong> anyone with the link. We ask search engines not to list it.</li>
     <li><strong>Public:</strong> anyone. It appears in Explore, on our home page and in your web portfolio.</li>
   </ul>
-  <p>Making a trip private, deleting it or replacing its link closes the old page and its photos as soon as the change reaches us. Your name and profile photo are shown on your web portfolio.</p>
+  <p>Making a trip private, deleting it or replacing its link closes the old page and its photos as soon as the change reaches us. Anyone can see your name and profile photo on your web portfolio.</p>
 
   <h2>What readers never get</h2>
   <ul>
@@ -37,6 +40,6 @@
   <p>Our print partner receives the picture, message and address of a postcard in order to post it. In the app, Google Maps draws the map, Firebase Crashlytics receives crash reports, and Facebook handles Facebook sign-in. These web pages set no cookies and carry no adverts or trackers.</p>
 
   <h2>Taking it back</h2>
-  <p>You can export your data or <a href="/support#delete-account">delete your account</a> in the app’s Settings. Deleted photos leave our storage within 30 days. For anything else, write to <a href="mailto:{{ support_email }}">{{ support_email }}</a>.</p>
+  <p>You can export your data or <a href="/support#delete-account">delete your account</a> in the app’s Settings. Deleted photos leave our storage within 30 days, but the copy on a postcard stays until you delete your account. For anything else, write to <a href="mailto:{{ support_email }}">{{ support_email }}</a>.</p>
 </article>
 {% endblock %}
