@@ -2,9 +2,10 @@
 
 from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
+from random import Random
 from uuid import UUID, uuid4
 
-from sqlalchemy import inspect
+from sqlalchemy import inspect, select
 from sqlalchemy.orm import Session
 from sqlalchemy.schema import CreateSchema
 
@@ -15,10 +16,12 @@ from dev.seed.travellers import TEST_LOGIN_EMAIL, SampleTraveller, SampleTrip, l
 from waypost.auth.identities import add_identity, get_or_create_user
 from waypost.database import open_transaction
 from waypost.domains import import_domain_modules
+from waypost.explore.saved_trips import save_trip
 from waypost.media.service import store_photo
 from waypost.sync.schemas import SpotBatchInput
 from waypost.sync.spot_upserts import upsert_spots
 from waypost.sync.trip_upserts import upsert_trip
+from waypost.trips.models import Trip
 from waypost.trips.schemas import SpotGroupTimestamps, SpotInput, TripGroupTimestamps, TripInput
 from waypost.users.models import User
 from waypost.users.schemas import ProfileInput
@@ -43,6 +46,16 @@ def seed_database_once() -> None:
         jpegs = _render_photos(travellers)
         for traveller in travellers:
             _create_traveller(session, traveller, jpegs)
+        _create_saves(session)
+
+
+def _create_saves(session: Session) -> None:
+    """Makes each traveller save a fixed pseudo-random half of the others' public trips."""
+    public_trips = select(Trip).filter_by(visibility="public").order_by(Trip.title)
+    for user in session.scalars(select(User)).all():
+        trips = session.scalars(public_trips.where(Trip.owner_id != user.id)).all()
+        for trip in Random(user.display_name).sample(trips, len(trips) // 2):
+            save_trip(session, user.id, trip.share_slug)
 
 
 def _render_photos(travellers: list[SampleTraveller]) -> JpegsByRecord:
