@@ -41,11 +41,18 @@ def test_database_error_omits_statement_parameters():
     assert "olivia" not in str(raised.value)
 
 
-def test_unhandled_exception_is_logged_and_returned_as_500(owner, caplog, monkeypatch):
+@pytest.fixture
+def failing_client(owner, monkeypatch):
     monkeypatch.setattr("waypost.geocoding.router.geocode_position", lambda lat, lon: 1 / 0)
-    client = TestClient(owner.app, headers=owner.headers, raise_server_exceptions=False)
+    return TestClient(owner.app, headers=owner.headers, raise_server_exceptions=False)
 
-    response = client.get("/geocode", params=LISBON)
+
+def test_response_to_unhandled_exception_has_server_time(failing_client):
+    assert "X-Server-Time" in failing_client.get("/geocode", params=LISBON).headers
+
+
+def test_unhandled_exception_is_logged_and_returned_as_500(failing_client, caplog):
+    response = failing_client.get("/geocode", params=LISBON)
 
     assert (response.status_code, response.json()["code"]) == (500, "internal_error")
     assert "route=/geocode status=500" in caplog.text

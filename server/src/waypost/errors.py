@@ -7,6 +7,7 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from waypost.schemas import ApiModel
+from waypost.server_time import build_server_time_header
 
 
 class ErrorResponse(ApiModel, json_schema_serialization_defaults_required=False):
@@ -64,5 +65,5 @@ def register_error_handlers(app: FastAPI) -> None:
     # After this response, Uvicorn logs the traceback and closes the connection.
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        headers = {"Connection": "close"}
+        headers = {"Connection": "close", **build_server_time_header()}
         return ApiError(500, "internal_error", "unexpected error", headers=headers).build_response()

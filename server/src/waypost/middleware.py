@@ -5,10 +5,10 @@ from starlette.datastructures import Headers, MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from waypost.errors import ApiError
+from waypost.server_time import build_server_time_header
 
 MAX_JSON_BODY_BYTES = 1024**2
 MAX_PHOTO_BODY_BYTES = 8 * 1024**2
-SERVER_TIME_HEADER = "X-Server-Time"
 
 logger = logging.getLogger("waypost.requests")
 
@@ -44,10 +44,7 @@ class BodyLimitMiddleware:
 
 
 class ResponseHeadersMiddleware:
-    """Adds the server's time in epoch milliseconds, and forbids caching unless a route allows it.
-
-    The app corrects its clock by the time header, and treats a response without it as a proxy's.
-    """
+    """Adds the server's time, and forbids caching unless a route allows it."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -56,7 +53,7 @@ class ResponseHeadersMiddleware:
         async def send_with_headers(message: Message) -> None:
             if message["type"] == "http.response.start":
                 headers = MutableHeaders(scope=message)
-                headers[SERVER_TIME_HEADER] = str(round(time.time() * 1000))
+                headers.update(build_server_time_header())
                 headers["X-Content-Type-Options"] = "nosniff"
                 headers.setdefault("Cache-Control", "no-store")
             await send(message)
