@@ -11,7 +11,7 @@ function formatUnsyncedCounts(photoCount: number, editCount: number): string {
 export const accountStrings = {
   setup: {
     title: 'Welcome aboard',
-    message: 'Your name and photo appear on the trips that you choose to share.',
+    message: 'Anyone can see your name and photo. Trips stay private until you share them.',
     switchAccount: 'Use another account',
   },
   editProfile: 'Edit profile',
