@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, withPodfile } from 'expo/config-plugins';
 
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
@@ -8,16 +9,50 @@ const { env } = process;
 const CREAM = '#F8F3EA';
 const appId = env.APP_ID || 'app.waypost';
 const apiUrl = env.API_URL ? new URL(env.API_URL) : undefined;
-// Universal links and passkeys need a domain that serves the .well-known files over HTTPS.
-const linkDomain = apiUrl?.protocol === 'https:' ? apiUrl.hostname : undefined;
+if (apiUrl && apiUrl.protocol !== 'https:') {
+  throw new Error(`API_URL ${env.API_URL} must use HTTPS`);
+}
+// The server's host also serves the .well-known files for universal links and passkeys.
+const linkDomain = apiUrl?.hostname;
 
-/** Returns an absolute path, because dev/app.config.ts reuses this file from another root. */
+/** What the server stores with an account, in the terms of Apple's privacy manifest. */
+const COLLECTED_DATA_TYPES = [
+  'Name',
+  'EmailAddress',
+  'PhysicalAddress',
+  'UserID',
+  'PhotosorVideos',
+  'PreciseLocation',
+  'OtherUserContent',
+];
+
+/** Returns an absolute path, because dev/app.config.js reuses this file from another root. */
 function getImagePath(name: string): string {
   return resolve(__dirname, 'assets/images', `${name}.png`);
 }
 
 function resolveOptionalPath(path: string | undefined): string | undefined {
   return path ? resolve(__dirname, path) : undefined;
+}
+
+/** expo-notifications always adds this entitlement, which local notifications do not need. */
+function removePushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
+
+/** On iOS the Facebook SDK is also an Expo module, which react-native.config.js cannot exclude. */
+function excludeUnconfiguredFacebookPod(config: ExpoConfig): ExpoConfig {
+  if (env.FACEBOOK_APP_ID) return config;
+  return withPodfile(config, (modConfig) => {
+    modConfig.modResults.contents = modConfig.modResults.contents.replace(
+      /use_expo_modules!$/m,
+      "use_expo_modules!(exclude: ['react-native-fbsdk-next'])",
+    );
+    return modConfig;
+  });
 }
 
 // The Facebook and Firebase plugins fail without their keys.
@@ -63,6 +98,19 @@ const config: ExpoConfig = {
       : undefined,
     googleServicesFile: resolveOptionalPath(env.FIREBASE_IOS_CONFIG_PATH),
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Only a development build loads its bundle and calls the API over HTTP.
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: env.APP_VARIANT === 'development' },
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
   },
   android: {
     package: appId,
@@ -72,7 +120,14 @@ const config: ExpoConfig = {
       foregroundImage: getImagePath('android-icon-foreground'),
       monochromeImage: getImagePath('android-icon-monochrome'),
     },
+    // A backup would hold only preferences, including Expo's record of requested permissions.
+    // Restored on another phone, that record makes unrequested permissions read as denied.
+    allowBackup: false,
     blockedPermissions: [
+      'android.permission.ACCESS_ADSERVICES_AD_ID',
+      'android.permission.ACCESS_ADSERVICES_ATTRIBUTION',
+      'android.permission.ACCESS_ADSERVICES_CUSTOM_AUDIENCE',
+      'android.permission.ACCESS_ADSERVICES_TOPICS',
       'android.permission.READ_MEDIA_AUDIO',
       'android.permission.READ_MEDIA_VIDEO',
       'android.permission.RECORD_AUDIO',
@@ -95,7 +150,8 @@ const config: ExpoConfig = {
     'expo-background-task',
     'expo-font',
     'expo-image',
-    'expo-localization',
+    // The text is English, and Android would otherwise mirror `left` offsets in crops and cards.
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
@@ -122,7 +178,9 @@ const config: ExpoConfig = {
       {
         photosPermission:
           'Waypost reads your photos, with their times and places, to build your trips.',
-        savePhotosPermission: false,
+        // The share sheet's Save Image action requires this description.
+        savePhotosPermission: 'Waypost saves a postcard to your photos when you choose Save Image.',
+        preventAutomaticLimitedAccessAlert: true,
         isAccessMediaLocationEnabled: true,
         granularPermissions: ['photo'],
       },
@@ -133,6 +191,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Waypost uses your location to put a photo on your map.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        // The App Store requires a description because expo-location links Core Motion.
+        motionUsagePermission: 'Waypost does not use your motion activity.',
       },
     ],
     ['expo-notifications', { icon: getImagePath('notification-icon'), color: '#AE4624' }],
@@ -163,4 +223,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+export default excludeUnconfiguredFacebookPod(removePushEntitlement(config));

@@ -1,3 +1,4 @@
+/** Configures the dev server only. Native projects are generated from the repository root. */
 const { require: requireTypeScript } = require('tsx/cjs/api');
 
 const { default: productionConfig } = requireTypeScript('../app.config.ts', module.filename);
