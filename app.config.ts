@@ -154,7 +154,11 @@ const config: ExpoConfig = {
     ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
-    ['expo-secure-store', { faceIDPermission: false }],
+    // react-native-passkeys refuses every request on iOS unless the app may use biometrics.
+    [
+      'expo-secure-store',
+      { faceIDPermission: 'Waypost uses Face ID to sign you in with a passkey.' },
+    ],
     [
       'expo-splash-screen',
       {
