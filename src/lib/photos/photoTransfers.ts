@@ -1,6 +1,6 @@
 import { readData } from '../api/client';
 import { getAuthorizationHeaders, sendRequest } from '../api/transport';
-import { AppError } from '../errors';
+import { AppError, NetworkError } from '../errors';
 import type { UserScope } from '../session/userScope';
 import { getPhotoPath, MAX_EDGE_PX, type PhotoSize } from './photoFiles';
 
@@ -19,6 +19,25 @@ export async function uploadPhoto(scope: UserScope, mediaKey: string): Promise<v
   );
 }
 
+async function downloadPhoto(
+  scope: UserScope,
+  mediaKey: string,
+  size: PhotoSize,
+): Promise<Uint8Array> {
+  const query = size === 'full' ? {} : { maxEdgePx: MAX_EDGE_PX[size] };
+  const call = scope.api.GET('/media/{key}', {
+    params: { path: { key: mediaKey }, query },
+    parseAs: 'arrayBuffer',
+  });
+  const bytes = new Uint8Array(await readData(call));
+  // On Android, Expo's fetch resolves with a partial body if the connection breaks.
+  const contentLength = Number((await call).response.headers.get('Content-Length'));
+  if (bytes.length < contentLength) {
+    throw new NetworkError(`media ${mediaKey} has ${bytes.length} of ${contentLength} bytes`);
+  }
+  return bytes;
+}
+
 /** Returns the URI of the photo's local file, which is downloaded first if it is absent. */
 export async function ensurePhotoFile(
   scope: UserScope,
@@ -28,14 +47,8 @@ export async function ensurePhotoFile(
   const { files } = scope.adapters;
   const path = getPhotoPath(scope.userId, mediaKey, size);
   if (!files.hasFile(path)) {
-    const query = size === 'full' ? {} : { maxEdgePx: MAX_EDGE_PX[size] };
-    const body = await readData(
-      scope.api.GET('/media/{key}', {
-        params: { path: { key: mediaKey }, query },
-        parseAs: 'arrayBuffer',
-      }),
-    );
-    await files.moveFile(await files.writeTemporaryFile(new Uint8Array(body)), path);
+    const bytes = await downloadPhoto(scope, mediaKey, size);
+    await files.moveFile(await files.writeTemporaryFile(bytes), path);
   }
   return files.getUri(path);
 }

@@ -94,6 +94,20 @@ describe('downloadThumbnails', () => {
     expect(listStoredKeys(scope)).toEqual([spot.originalMediaKey]);
   });
 
+  test('stores nothing from a body that is shorter than its Content-Length', async () => {
+    const { scope, engine, network } = await startClientWithPulledSpot();
+    network.handleRequests(DOWNLOAD, async (_request, forward) => {
+      const response = await forward();
+      const body = await response.arrayBuffer();
+      return new Response(body.slice(0, -1), { headers: response.headers });
+    });
+
+    await engine.downloadThumbnails();
+
+    expect(network.listRequests(DOWNLOAD)).toHaveLength(1);
+    expect(listStoredKeys(scope)).toEqual([]);
+  });
+
   test('does not hold up a drain', async () => {
     const { scope, engine, network, listItems } = await startClientWithPulledSpot();
     const releaseDownload = network.holdResponses(DOWNLOAD);
