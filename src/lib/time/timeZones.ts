@@ -13,6 +13,9 @@ const NUMERIC_FIELDS: Intl.DateTimeFormatOptions = {
   hourCycle: 'h23',
 };
 
+/** The zones of positions at sea. Their sign is inverted: Etc/GMT+5 is UTC−5. */
+const FIXED_OFFSET_ZONE_PATTERN = /^Etc\/(?:UTC|GMT)([+-]\d+)?$/;
+
 const formatters = new Map<string, Intl.DateTimeFormat>();
 const midnightOffsets = new Map<string, number>();
 
@@ -44,9 +47,20 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
+/** Parses 01/05/2024, 18:00, and 01/05/2024, 6:00 pm, as iOS's 12-hour setting can rewrite it. */
+function parseClockTimeMs(text: string): number {
+  const [day, month, year, hour, minute] = text.split(/\D+/);
+  const dayPeriod = /[ap]m/.exec(text.toLowerCase())?.[0];
+  const hours = dayPeriod ? (Number(hour) % 12) + (dayPeriod === 'pm' ? 12 : 0) : Number(hour);
+  return Date.parse(`${year}-${month}-${day}`) + hours * HOUR_MS + Number(minute) * MINUTE_MS;
+}
+
 function measureOffsetMinutes(instantMs: number, timeZone: string): number {
-  const [day, month, year, hour, minute] = getFormatter(timeZone).format(instantMs).split(/\D+/);
-  const clockTimeMs = Date.parse(`${year}-${month}-${day}T${hour}:${minute}:00Z`);
+  // Hermes can reject these names on iOS, whose list of known zones omits them.
+  const fixedOffsetMatch = FIXED_OFFSET_ZONE_PATTERN.exec(timeZone);
+  if (fixedOffsetMatch) return 0 - Number(fixedOffsetMatch[1] ?? 0) * 60;
+
+  const clockTimeMs = parseClockTimeMs(getFormatter(timeZone).format(instantMs));
   return clockTimeMs / MINUTE_MS - Math.floor(instantMs / MINUTE_MS);
 }
 
