@@ -18,8 +18,17 @@ function toPermissionStatus(response: ExpoPermissionResponse): PermissionStatus 
 
 /** Wraps an Expo module's `get…PermissionsAsync` and `request…PermissionsAsync` functions. */
 export function createNativePermission({ get, request }: ExpoPermissionMethods): Permission {
+  let hasRequested = false;
   return {
-    get: async () => toPermissionStatus(await get()),
-    request: async () => toPermissionStatus(await request()),
+    async get() {
+      const response = await get();
+      const status = toPermissionStatus(response);
+      // Android also reports `denied` once an "Only this time" grant has expired.
+      return status === 'denied' && response.canAskAgain && !hasRequested ? 'undetermined' : status;
+    },
+    async request() {
+      hasRequested = true;
+      return toPermissionStatus(await request());
+    },
   };
 }
