@@ -19,6 +19,11 @@ REGION_CONFLICT_PENALTY = 2
 PARENT_CITY_POPULATION_RATIO = 3
 
 
+def preload_place_data() -> None:
+    """Geocodes one position on land, so that no request waits for the data to load."""
+    geocode_position(51.5, 0)
+
+
 def geocode_position(lat: float, lon: float) -> GeocodeOutput:
     time_zone = get_tz(lon, lat) or "UTC"
     country_codes = load_country_codes_by_time_zone().get(time_zone)

@@ -1,14 +1,14 @@
 """An order's own copy of its photo, which outlives edits to the spot and its deletion."""
 
 from waypost.media.jpeg import resize_photo
-from waypost.media.storage import RenditionSize, get_object_store, read_object
+from waypost.media.storage import RenditionSize, read_object, write_object
 from waypost.postcards.models import Postcard
 
 
 def store_postcard_photo(postcard: Postcard, photo: bytes) -> None:
-    get_object_store().put(_get_path(postcard, None), photo)
+    write_object(_get_path(postcard, None), photo)
     for size in RenditionSize:
-        get_object_store().put(_get_path(postcard, size), resize_photo(photo, size))
+        write_object(_get_path(postcard, size), resize_photo(photo, size))
 
 
 def read_postcard_photo(postcard: Postcard, size: RenditionSize | None = None) -> bytes:

@@ -1,9 +1,6 @@
-import gc
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from uuid import UUID
 
-from fastapi import APIRouter, FastAPI, Request, Response
+from fastapi import APIRouter, Request, Response
 from pydantic_core import to_json
 
 from waypost.database import DatabaseSession
@@ -19,18 +16,7 @@ from waypost.sharing.service import build_shared_trip, is_photo_displayed
 from waypost.trips import access
 from waypost.trips.access import ShareSlugPath
 
-
-@asynccontextmanager
-async def freeze_startup_objects(_app: FastAPI) -> AsyncIterator[None]:
-    """Exempts modules and other startup objects from garbage collection.
-
-    Rendering a long trip triggers a full collection, and scanning them would double its latency.
-    """
-    gc.freeze()
-    yield
-
-
-router = APIRouter(tags=["sharing"], lifespan=freeze_startup_objects)
+router = APIRouter(tags=["sharing"])
 
 
 @router.get("/shared-trips/{shareSlug}", response_model=SharedTripOutput)
@@ -38,10 +24,9 @@ def get_shared_trip(
     share_slug: ShareSlugPath, request: Request, session: DatabaseSession
 ) -> Response:
     trip, owner = access.get_shared_trip(session, share_slug)
-    # A save by another user does not increment the owner's revision.
-    cache_key = ("json", share_slug, owner.revision, trip.save_count)
     body = get_cached_body(
-        cache_key, lambda: to_json(build_shared_trip(session, trip, owner), by_alias=True)
+        ("json", share_slug, owner.revision, trip.save_count),
+        lambda: to_json(build_shared_trip(session, trip, owner), by_alias=True),
     )
     return restrict_indexing(build_body_response(request, body, "application/json"), trip)
 
