@@ -32,9 +32,10 @@ def sanitize_photo(data: bytes) -> bytes:
     try:
         exif = JpegImagePlugin.JpegImageFile(BytesIO(data)).getexif()
         photo = _strip_metadata(data)
-        image = _decode_within_limits(photo)
+        image = _open_within_limits(photo)
         orientation = exif.get(ExifTags.Base.Orientation)
         if orientation not in _TRANSPOSED_ORIENTATIONS:
+            _verify_image_data(image)
             return photo
         # exif_transpose serialises every tag and fails on a corrupt one, so it gets only this tag.
         image.getexif()[ExifTags.Base.Orientation] = orientation
@@ -60,14 +61,19 @@ def encode_jpeg(image: Image.Image) -> bytes:
     return output.getvalue()
 
 
-def _decode_within_limits(photo: bytes) -> Image.Image:
+def _open_within_limits(photo: bytes) -> Image.Image:
     image = JpegImagePlugin.JpegImageFile(BytesIO(photo))
     if max(image.size) > MAX_PHOTO_EDGE_PX:
         raise PhotoTooLargeError
     if photo.count(_START_OF_SCAN) > MAX_SCAN_COUNT:
         raise ApiError(422, "invalid_photo", f"JPEG has over {MAX_SCAN_COUNT} scans")
-    image.load()
     return image
+
+
+def _verify_image_data(image: Image.Image) -> None:
+    """Decodes every coefficient, but to the smallest scale: full-size pixels take up to 16 MB."""
+    image.draft(None, (1, 1))
+    image.load()
 
 
 def _strip_metadata(data: bytes) -> bytes:
