@@ -14,6 +14,8 @@ REGION_SEARCH_RADIUS_KM = 300
 MIN_CANDIDATE_RADIUS_KM = 12
 MIN_POPULATION = 1000
 URBAN_RADIUS_COEFFICIENT_KM = 0.012
+# From this population, the urban radius exceeds MIN_CANDIDATE_RADIUS_KM.
+LARGE_CITY_POPULATION = (MIN_CANDIDATE_RADIUS_KM / URBAN_RADIUS_COEFFICIENT_KM) ** 2
 POPULATION_EXPONENT = 0.75
 REGION_CONFLICT_PENALTY = 2
 PARENT_CITY_POPULATION_RATIO = 3
@@ -82,8 +84,13 @@ def _choose_city(lat: float, lon: float, nearest: Place) -> Place | None:
 def _find_candidates(lat: float, lon: float, country_code: str) -> dict[Place, float]:
     """Returns the distance in kilometres to each place that is near enough for its size."""
     index = load_place_indexes()[country_code]
+    large_cities = [
+        place
+        for place in index.find_within_radius(lat, lon, CITY_SEARCH_RADIUS_KM)
+        if place.population >= LARGE_CITY_POPULATION
+    ]
     distances_km = {}
-    for place in index.find_within_radius(lat, lon, CITY_SEARCH_RADIUS_KM):
+    for place in index.find_within_radius(lat, lon, MIN_CANDIDATE_RADIUS_KM) + large_cities:
         distance_km = get_distance_km(lat, lon, place.lat, place.lon)
         if distance_km <= max(MIN_CANDIDATE_RADIUS_KM, _get_urban_radius_km(place)):
             distances_km[place] = distance_km
