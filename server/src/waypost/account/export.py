@@ -22,7 +22,7 @@ from waypost.postcards.models import Postcard
 from waypost.schemas import ApiModel
 from waypost.trips.days import get_local_time, group_spots_by_day
 from waypost.trips.models import Spot, Trip
-from waypost.trips.schemas import SpotOutput, TripOutput
+from waypost.trips.schemas import TripOutput, build_spot_output
 from waypost.users.models import User
 
 # At 4 bytes a code point, a directory name stays within the 255 bytes that file systems allow.
@@ -92,7 +92,7 @@ def _load_trip(session: Session, trip: Trip) -> TripExport:
 
 def _describe_spot(spot: Spot, spot_number: int, time_zone: str) -> SpotExport:
     return SpotExport(
-        **dict(SpotOutput.model_validate(spot)),
+        **dict(build_spot_output(spot)),
         local_time=get_local_time(spot, ZoneInfo(time_zone)),
         place_name=spot.place_name,
         original_photo=f"photos/{spot_number:04d}.jpg",

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 from waypost.sync.models import Tombstone
 from waypost.sync.schemas import ChangesOutput, TombstoneOutput
 from waypost.trips.models import Spot, Trip
-from waypost.trips.schemas import SpotOutput, TripOutput
+from waypost.trips.schemas import TripOutput, build_spot_output
 from waypost.users.models import User
 
 CHANGES_PAGE_SIZE = 1000
@@ -30,7 +30,7 @@ def list_changes(session: Session, owner: User, cursor: int) -> ChangesOutput:
 
     changes = ChangesOutput(
         trips=[TripOutput.model_validate(trip) for trip in list_records(Trip)],
-        spots=[SpotOutput.model_validate(spot) for spot in list_records(Spot)],
+        spots=[build_spot_output(spot) for spot in list_records(Spot)],
         cursor=page_end,
         has_more=page_end < owner.revision,
     )

@@ -13,7 +13,7 @@ from waypost.sync.merging import apply_groups, find_winning_groups, has_clock_sk
 from waypost.sync.schemas import RejectedSpot, RejectionCode, SpotBatchInput, SpotBatchOutput
 from waypost.trips.access import get_own_trip
 from waypost.trips.models import Spot, Trip
-from waypost.trips.schemas import SpotInput, SpotOutput
+from waypost.trips.schemas import SpotInput, build_spot_output
 from waypost.users.models import User
 
 MAX_SPOTS_PER_TRIP = 1000
@@ -46,7 +46,7 @@ def upsert_spots(
         else:
             spot = _merge_spot(state, owner, incoming)
             session.add(spot)
-            output.spots.append(SpotOutput.model_validate(spot))
+            output.spots.append(build_spot_output(spot))
     # A listing depends on every group but description.
     if state.changed_groups - {"description"}:
         refresh_listing(session, state.trip)

@@ -1,7 +1,7 @@
 from datetime import date
 from functools import cache
 from importlib.resources import files
-from typing import Annotated, Literal, Self
+from typing import Annotated, Generic, Literal, Self, TypeVar
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, computed_field, model_validator
@@ -10,7 +10,7 @@ from waypost.geocoding.schemas import PlaceNames
 from waypost.media.jpeg import MAX_PHOTO_EDGE_PX
 from waypost.schemas import ApiModel, Latitude, Longitude, Timestamp, constrain_text
 from waypost.trips.links import build_share_url
-from waypost.trips.models import GeocodeState, Visibility
+from waypost.trips.models import GeocodeState, Spot, Visibility
 
 
 @cache
@@ -75,15 +75,26 @@ class EditRecipe(ApiModel):
     saturation: Adjustment
 
 
-class SpotGroupTimestamps(ApiModel):
-    description: Timestamp
-    time: Timestamp
-    location: Timestamp
-    order: Timestamp
-    media: Timestamp
+ValueT = TypeVar("ValueT")
 
 
-class SpotInput(ApiModel):
+class SpotGroups(ApiModel, Generic[ValueT]):
+    description: ValueT
+    time: ValueT
+    location: ValueT
+    order: ValueT
+    media: ValueT
+
+
+class SpotGroupTimestamps(SpotGroups[Timestamp]):
+    pass
+
+
+class StoredSpotGroupTimestamps(SpotGroups[str]):
+    """ISO 8601 in UTC, as stored. Parsing and formatting them again would slow a pull."""
+
+
+class SpotFields(ApiModel):
     id: UUID
     description: Annotated[str, constrain_text(1000)] = ""
     taken_at: Timestamp
@@ -99,6 +110,9 @@ class SpotInput(ApiModel):
     edit_recipe: EditRecipe | None = None
     width: EdgeLength
     height: EdgeLength
+
+
+class SpotInput(SpotFields):
     updated_at_by_group: SpotGroupTimestamps
 
     @model_validator(mode="after")
@@ -112,7 +126,13 @@ class SpotInput(ApiModel):
         return {self.original_media_key, self.edited_media_key or self.original_media_key}
 
 
-class SpotOutput(PlaceNames, SpotInput):
+class SpotOutput(PlaceNames, SpotFields):
+    updated_at_by_group: StoredSpotGroupTimestamps
     trip_id: UUID
     revision: int
     geocode_state: GeocodeState
+
+
+def build_spot_output(spot: Spot) -> SpotOutput:
+    # With aliases, each camelCase lookup on the row would raise and catch an AttributeError.
+    return SpotOutput.model_validate(spot, by_alias=False, by_name=True)
