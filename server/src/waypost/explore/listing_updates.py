@@ -1,11 +1,10 @@
 """Keeps the listing and the search terms of a trip current. Callers hold the owner's lock."""
 
 from collections.abc import Iterable
-from datetime import UTC, date, datetime
-from typing import NamedTuple
+from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, insert, select
+from sqlalchemy import delete, insert, select
 from sqlalchemy.orm import Session
 
 from waypost.explore.models import ListingPhoto, TripListing, TripSearchTerm
@@ -13,26 +12,14 @@ from waypost.explore.search_terms import build_search_terms
 from waypost.schemas import normalize_timestamp
 from waypost.trips.days import group_spots_by_day
 from waypost.trips.models import Spot, Trip
+from waypost.trips.spot_rows import SpotRow, load_spot_rows
 
 MAX_CARD_PLACE_COUNT = 12
 
 
-class _RouteSpot(NamedTuple):
-    """The columns that a listing needs of every spot; they load faster than Spot entities."""
-
-    id: UUID
-    taken_at: datetime
-    utc_offset_minutes: int | None
-    manual_order: bool
-    order_in_day: int
-    order_date: date | None
-    place_name: str | None
-    country_code: str | None
-
-
 def refresh_listing(session: Session, trip: Trip) -> None:
     """Derives the listing and the search terms from the current state of `trip` and its spots."""
-    days = group_spots_by_day(_load_route_spots(session, trip.id), trip.time_zone)
+    days = group_spots_by_day(load_spot_rows(session, trip.id, SpotRow), trip.time_zone)
     spots = [spot for day in days for spot in day.spots]
     places = dict.fromkeys((spot.place_name, spot.country_code) for spot in spots)
     place_names = [name for name, _ in places if name]
@@ -59,21 +46,6 @@ def build_trip_terms(places: Iterable[tuple[str | None, str | None]]) -> set[str
     The empty term lets the empty query find a trip that has no located spot.
     """
     return {""}.union(*(build_search_terms(name, code) for name, code in places))
-
-
-def _load_route_spots(session: Session, trip_id: UUID) -> list[_RouteSpot]:
-    query = select(
-        Spot.id,
-        Spot.taken_at,
-        Spot.utc_offset_minutes,
-        Spot.manual_order,
-        Spot.order_in_day,
-        Spot.order_date,
-        # Spot.place_name in SQL.
-        func.coalesce(func.nullif(Spot.city_override, ""), Spot.city, Spot.county, Spot.state),
-        Spot.country_code,
-    ).where(Spot.trip_id == trip_id)
-    return [_RouteSpot(*row) for row in session.execute(query)]
 
 
 def _choose_photos(

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, load_only
 
 from waypost.explore.models import SavedTrip, TripListing, TripSearchTerm
 from waypost.explore.schemas import CardCountry, CardPhoto, TripCard
@@ -28,6 +28,10 @@ _CARD_QUERY = (
     .join_from(Trip, TripListing)
     .join_from(Trip, User)
     .where(Trip.id.in_(bindparam("trip_ids")), IS_SHARED, (Trip.visibility == "public") | _IS_SAVED)
+    .options(
+        load_only(Trip.share_slug, Trip.title, Trip.summary, Trip.save_count),
+        load_only(User.display_name, User.handle, User.avatar_media_key),
+    )
 )
 
 
@@ -68,7 +72,7 @@ def _build_card(trip: Trip, listing: TripListing, author: User, is_saved: bool) 
         ],
         photos=[
             CardPhoto(
-                url=build_photo_url(trip.share_slug, UUID(photo["media_key"])),
+                url=build_photo_url(trip.share_slug, photo["media_key"]),
                 width=photo["width"],
                 height=photo["height"],
             )

@@ -24,5 +24,6 @@ def load_country_codes_by_time_zone() -> dict[str, list[str]]:
     return country_codes
 
 
+@cache
 def get_country_name(country_code: str) -> str:
     return _SHORT_COUNTRY_NAMES.get(country_code) or str(_ENGLISH.territories[country_code])

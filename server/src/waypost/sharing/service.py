@@ -1,12 +1,13 @@
 """Builds the readers' view of a trip. Pages and JSON both take their data from here."""
 
 from collections.abc import Iterable
+from dataclasses import dataclass
 from datetime import date
 from itertools import groupby, pairwise
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
-from sqlalchemy.orm import Session, defer
+from sqlalchemy import exists, select
+from sqlalchemy.orm import Session
 
 from waypost.geometry import get_distance_km
 from waypost.sharing.schemas import SharedDayOutput, SharedSpotOutput, SharedTripOutput
@@ -14,17 +15,26 @@ from waypost.trips.days import group_spots_by_day
 from waypost.trips.links import build_photo_url, build_share_url
 from waypost.trips.models import Spot, Trip
 from waypost.trips.reader_positions import get_reader_position
+from waypost.trips.spot_rows import SpotRow, load_spot_rows
 from waypost.users.models import User
 from waypost.users.schemas import AuthorOutput
 
 UNKNOWN_PLACE_NAME = "Unknown place"
-# JSON and UUID values are the slowest to decode.
-_UNUSED_COLUMNS = (Spot.updated_at_by_group, Spot.edit_recipe, Spot.owner_id, Spot.trip_id)
+
+
+@dataclass(slots=True)
+class _SharedSpotRow(SpotRow):
+    description: str
+    lat: float | None
+    lon: float | None
+    country: str | None
+    displayed_media_key: UUID
+    width: int
+    height: int
 
 
 def build_shared_trip(session: Session, trip: Trip, owner: User) -> SharedTripOutput:
-    query = select(Spot).filter_by(trip_id=trip.id).options(*map(defer, _UNUSED_COLUMNS))
-    spots = session.scalars(query).all()
+    spots = load_spot_rows(session, trip.id, _SharedSpotRow)
     days = [
         _build_day(day.day_index, day.date, [_build_spot(spot, trip, owner) for spot in day.spots])
         for day in group_spots_by_day(spots, trip.time_zone)
@@ -55,8 +65,7 @@ def build_shared_trip(session: Session, trip: Trip, owner: User) -> SharedTripOu
 
 def is_photo_displayed(session: Session, trip: Trip, key: UUID) -> bool:
     """Returns whether a spot of `trip` displays `key`. The original behind an edit is not."""
-    displayed_key = func.coalesce(Spot.edited_media_key, Spot.original_media_key)
-    query = select(exists().where(Spot.trip_id == trip.id, displayed_key == key))
+    query = select(exists().where(Spot.trip_id == trip.id, Spot.displayed_media_key == key))
     return session.scalars(query).one()
 
 
@@ -75,7 +84,7 @@ def _build_day(day_index: int, day_date: date, spots: list[SharedSpotOutput]) ->
     )
 
 
-def _build_spot(spot: Spot, trip: Trip, owner: User) -> SharedSpotOutput:
+def _build_spot(spot: _SharedSpotRow, trip: Trip, owner: User) -> SharedSpotOutput:
     lat, lon = get_reader_position(owner, spot.lat, spot.lon) or (None, None)
     return SharedSpotOutput(
         id=spot.id,

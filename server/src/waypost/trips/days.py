@@ -43,11 +43,16 @@ def get_local_time(spot: OrderedSpot, trip_zone: ZoneInfo) -> datetime:
     return spot.taken_at.astimezone(timezone(timedelta(minutes=spot.utc_offset_minutes)))
 
 
+def _get_instant(spot: OrderedSpot, trip_zone: ZoneInfo) -> datetime:
+    """Like `get_local_time`, without the cost of a conversion to the offset of `spot`."""
+    return get_local_time(spot, trip_zone) if spot.utc_offset_minutes is None else spot.taken_at
+
+
 def group_spots_by_day(spots: Iterable[SpotT], time_zone: str) -> list[Day[SpotT]]:
     trip_zone = ZoneInfo(time_zone)
     spots_by_date = defaultdict(list)
     for spot in spots:
-        spots_by_date[get_local_time(spot, trip_zone).astimezone(trip_zone).date()].append(spot)
+        spots_by_date[_get_instant(spot, trip_zone).astimezone(trip_zone).date()].append(spot)
     dates = sorted(spots_by_date)
     return [
         Day(
@@ -63,6 +68,6 @@ def _sort_spots(spots: list[SpotT], day_date: date, trip_zone: ZoneInfo) -> list
     def get_sort_key(spot: SpotT) -> tuple[float, float, UUID]:
         is_manual = spot.manual_order and spot.order_date == day_date
         manual_rank = spot.order_in_day if is_manual else float("inf")
-        return manual_rank, get_local_time(spot, trip_zone).timestamp(), spot.id
+        return manual_rank, _get_instant(spot, trip_zone).timestamp(), spot.id
 
     return sorted(spots, key=get_sort_key)

@@ -3,8 +3,9 @@ from datetime import date, datetime
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, Text, func
+from sqlalchemy import BigInteger, ColumnElement, ForeignKey, Index, Text, func
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waypost.database import Base
@@ -77,10 +78,20 @@ class Spot(SyncedRecord):
         """A position is geocoded in the transaction that stores it, so none is ever pending."""
         return "none" if self.lat is None else "done"
 
-    @property
+    @hybrid_property
     def displayed_media_key(self) -> UUID:
         return self.edited_media_key or self.original_media_key
 
-    @property
+    @displayed_media_key.inplace.expression
+    @classmethod
+    def _build_displayed_media_key_sql(cls) -> ColumnElement[UUID]:
+        return func.coalesce(cls.edited_media_key, cls.original_media_key)
+
+    @hybrid_property
     def place_name(self) -> str | None:
         return self.city_override or self.city or self.county or self.state
+
+    @place_name.inplace.expression
+    @classmethod
+    def _build_place_name_sql(cls) -> ColumnElement[str | None]:
+        return func.coalesce(func.nullif(cls.city_override, ""), cls.city, cls.county, cls.state)
