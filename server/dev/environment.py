@@ -6,6 +6,8 @@ from pathlib import Path
 SERVER_DIRECTORY = Path(__file__).parent.parent
 LOOPBACK_HOST = "127.0.0.1"
 DEFAULT_DATABASE_URL = "postgresql:///waypost"
+# Outside the checkout, because every checkout of a user shares the default database.
+DEFAULT_MEDIA_DIRECTORY = Path.home() / ".local/share/waypost/media"
 DEFAULT_PORTS = {"API_PORT": 8000, "FAKES_PORT": 8025, "SMTP_PORT": 8026}
 
 
@@ -25,7 +27,7 @@ def get_development_settings() -> dict[str, str]:
     return {
         "DATABASE_URL": DEFAULT_DATABASE_URL,
         "PUBLIC_BASE_URL": get_api_url(),
-        "MEDIA_URL": (SERVER_DIRECTORY / ".media").as_uri(),
+        "MEDIA_URL": DEFAULT_MEDIA_DIRECTORY.as_uri(),
         "SMTP_URL": f"smtp://{LOOPBACK_HOST}:{get_port('SMTP_PORT')}",
         "MAIL_SENDER": "hello@example.com",
         "SUPPORT_EMAIL": "support@example.com",
