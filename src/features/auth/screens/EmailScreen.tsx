@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { FormikProvider, useFormik } from 'formik';
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { FormIntro } from '@/shared/components/FormIntro';
@@ -31,6 +32,8 @@ export function EmailScreen({ codePathname }: EmailScreenProps): ReactNode {
     validate: createFormValidator(emailFormSchema),
     async onSubmit(values, { setFieldError }) {
       const params = emailFormSchema.parse(values);
+      // On Android, the next screen would not avoid a keyboard that is open before it mounts.
+      Keyboard.dismiss();
       try {
         await requestCode.mutateAsync(params);
         router.push({ pathname: codePathname, params });
