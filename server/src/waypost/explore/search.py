@@ -89,7 +89,10 @@ def _load_page(
 
 def _build_keyset_condition(sort: ExploreSort, position: SearchCursor) -> ColumnElement[bool]:
     columns = _SORT_COLUMNS[sort]
-    is_after_position = tuple_(*columns) < tuple(getattr(position, col.key) for col in columns)
+    values = tuple(getattr(position, column.key) for column in columns)
+    # PostgreSQL estimates a row comparison by its first column. It would read `<` as
+    # `save_count < 0`, expect no rows, and scan the whole sort index for a rare prefix.
+    is_after_position = (tuple_(*columns) <= values) & (TripSearchTerm.trip_id != position.trip_id)
     if sort == "newest":
         return is_after_position
     # A trip that has lost a save may have moved from an earlier page to a later one.
