@@ -14,6 +14,8 @@ module.exports = defineConfig([
   globalIgnores([
     '**/.expo',
     '**/dist',
+    'android',
+    'ios',
     'dev/public/vendor',
     'server/.venv',
     'server/src/waypost/portfolio/static',
