@@ -4,6 +4,7 @@ import { timeoutManager } from '@tanstack/react-query';
 globalThis.fetch = globalThis.nodeFetch;
 
 jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ uses24hourClock: true }],
   getLocales: () => [{ languageTag: 'en-GB', regionCode: 'GB', measurementSystem: 'metric' }],
 }));
 

@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 import { getClockTimeMs, type SpotTime } from '@/lib/time/spotTime';
 import { getOffsetMinutes } from '@/lib/time/timeZones';
@@ -25,7 +25,10 @@ export const formatWeekdayDate = createFormatter({
 /** May 2024 */
 export const formatMonth = createFormatter({ month: 'short', year: 'numeric' });
 /** 18:00 */
-export const formatTime = createFormatter({ timeStyle: 'short' });
+export const formatTime = createFormatter({
+  timeStyle: 'short',
+  hourCycle: getCalendars()[0].uses24hourClock === false ? 'h12' : 'h23',
+});
 const formatDayAndMonth = createFormatter({ day: 'numeric', month: 'short' });
 const formatWeekday = createFormatter({ weekday: 'short' });
 
