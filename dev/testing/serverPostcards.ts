@@ -8,7 +8,7 @@ import type { TestAccount } from './testAccount';
 type Schemas = components['schemas'];
 type Postcard = Schemas['PostcardOutput'];
 
-export type PostcardFields = Partial<Schemas['PostcardInput']> & { spotId: string };
+type PostcardFields = Partial<Schemas['PostcardInput']> & { spotId: string };
 
 const POLL_INTERVAL_MS = 200;
 const MAX_POLL_COUNT = 300;

@@ -15,13 +15,12 @@ const BELEM = { lat: 38.6979, lon: -9.2068 };
 const PORTO = { lat: 41.1496, lon: -8.611 };
 
 /** Four spots a day: two days in Lisbon, then two in Porto. Descriptions count from "Photo 1". */
-export const PORTUGAL_SPOTS: SpotFields[] = [LISBON, BELEM, PORTO, PORTO].flatMap(
-  (position, dayOffset) =>
-    [1, 2, 3, 4].map((spotNumber) => ({
-      ...position,
-      description: `Photo ${dayOffset * 4 + spotNumber}`,
-      takenAt: new Date(Date.UTC(2024, 4, 1 + dayOffset, 8 + spotNumber)).toISOString(),
-    })),
+const PORTUGAL_SPOTS: SpotFields[] = [LISBON, BELEM, PORTO, PORTO].flatMap((position, dayOffset) =>
+  [1, 2, 3, 4].map((spotNumber) => ({
+    ...position,
+    description: `Photo ${dayOffset * 4 + spotNumber}`,
+    takenAt: new Date(Date.UTC(2024, 4, 1 + dayOffset, 8 + spotNumber)).toISOString(),
+  })),
 );
 
 interface Fixtures {

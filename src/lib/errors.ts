@@ -1,3 +1,5 @@
+const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
+
 /** An expected failure. The user's text is chosen by `code`; `message` is technical. */
 export class AppError extends Error {
   constructor(
@@ -29,4 +31,9 @@ export class NetworkError extends AppError {
 
 export function getErrorCode(error: unknown): string {
   return error instanceof AppError ? error.code : 'unexpected';
+}
+
+/** Returns whether repeating the request would fail with the same status. */
+export function hasPermanentStatus({ status }: ApiError): boolean {
+  return status < 500 && !TRANSIENT_CLIENT_STATUSES.includes(status);
 }

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 
 import type { MapViewProps } from '@/lib/adapters/maps';
+import { clampValue } from '@/lib/clampValue';
 import { getPositionAtOffset, type MapCamera, type Pixel } from '@/lib/map/projection';
 
 export const MIN_ZOOM = 2;
@@ -49,7 +50,7 @@ export function useFakeCamera(
       onResponderTerminate: () => setDraggedCamera(null),
       onWheel({ deltaY }) {
         const zoom = camera.zoom - deltaY / WHEEL_PX_PER_ZOOM_LEVEL;
-        onCameraChange({ ...camera, zoom: Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom)) });
+        onCameraChange({ ...camera, zoom: clampValue(zoom, MIN_ZOOM, MAX_ZOOM) });
       },
     },
   };

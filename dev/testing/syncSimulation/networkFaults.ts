@@ -10,7 +10,7 @@ export const NETWORK_FAULTS = [
 export type NetworkFault = (typeof NETWORK_FAULTS)[number];
 
 /** Sees each response of the real server, whether or not it reaches the phone. */
-export type ResponseObserver = (request: Request, response: Response) => Promise<void>;
+type ResponseObserver = (request: Request, response: Response) => Promise<void>;
 
 export interface FaultyNetwork {
   sendRequest(request: Request): Promise<Response>;

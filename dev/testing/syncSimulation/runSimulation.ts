@@ -13,7 +13,7 @@ import { SimulatedPhone } from './simulatedPhone';
 import type { Step } from './steps';
 import { performUserAction } from './userActions';
 
-export interface Simulation {
+interface Simulation {
   model: SyncModel;
   phones: SimulatedPhone[];
 }

@@ -20,7 +20,7 @@ const WEIGHT_BY_KIND = {
   kill: 2,
 };
 
-export type StepKind = keyof typeof WEIGHT_BY_KIND;
+type StepKind = keyof typeof WEIGHT_BY_KIND;
 
 const kindArbitrary = fc.oneof(
   ...Object.entries(WEIGHT_BY_KIND).map(([kind, weight]) => ({

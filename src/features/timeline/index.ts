@@ -1,4 +1,4 @@
 export { TripView } from './components/TripView';
 export { TripViewSkeleton } from './components/TripViewSkeleton';
 export { TripDetailScreen } from './screens/TripDetailScreen';
-export type { TripOverview, TripViewName } from './types';
+export type { TripViewParameters } from './types';

@@ -5,6 +5,13 @@ import type { PhotoReference } from '@/lib/photos/photoSources';
 
 export type TripViewName = 'timeline' | 'map';
 
+/** What a trip's route selects with its `view` and `spotId` parameters. */
+export interface TripViewParameters {
+  view: TripViewName;
+  /** The spot that the Map opens on. */
+  focusedSpotId?: string;
+}
+
 export type SpotOf<TripDay extends Day> = TripDay['spots'][number];
 
 /** What TripView shows of a trip besides its days. */

@@ -15,7 +15,7 @@ export interface ImageTransform {
 }
 
 /** A bitmap in memory. The decoder has applied the file's orientation. */
-export interface DecodedImage extends ImageSize {
+interface DecodedImage extends ImageSize {
   /** Writes a transformed copy, without metadata, to a temporary file. */
   saveJpeg(transform: ImageTransform, quality: number): Promise<ImageFile>;
   release(): void;

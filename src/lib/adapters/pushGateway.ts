@@ -1,5 +1,3 @@
-import type { UserScope } from '../session/userScope';
-
 export interface PushMessage {
   id: number;
   userId: string;
@@ -11,6 +9,9 @@ export interface PushMessage {
 
 export type PushMessageHandler = (message: PushMessage) => void;
 
+/** Calls `deliverMessage` for each message that has not been delivered yet, oldest first. */
+type MessageFeedReader = (deliverMessage: (message: PushMessage) => Promise<void>) => Promise<void>;
+
 /** Delivers the messages of one registered user. Each `on…` returns the function that unsubscribes. */
 export interface PushGateway {
   /** Starts delivery for `userId`, and removes the notifications of any other user. */
@@ -19,8 +20,8 @@ export interface PushGateway {
   unregister(): Promise<void>;
   /** Shows the system's prompt for the notification permission. */
   requestPermission(): Promise<void>;
-  /** Delivers the server's new messages, if `scope` belongs to the registered user. */
-  pollMessages(scope: UserScope): Promise<void>;
+  /** Delivers the messages of `readFeed`, if `userId` is the registered user. */
+  pollMessages(userId: string, readFeed: MessageFeedReader): Promise<void>;
   onMessage(handler: PushMessageHandler): () => void;
   /** Calls `handler` when the user taps a notification, also for the tap that started the app. */
   onNotificationTap(handler: PushMessageHandler): () => void;

@@ -1,7 +1,7 @@
 import type { Reader, Transaction } from './database';
 import { IN_JSON_LIST } from './records';
 
-export interface SpotThumbnail {
+interface SpotThumbnail {
   spotId: string;
   mediaKey: string;
 }

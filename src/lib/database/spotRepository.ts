@@ -12,6 +12,11 @@ export function findSpots(reader: Reader, spotIds: string[]): Promise<Spot[]> {
   ]);
 }
 
+export async function findSpot(reader: Reader, spotId: string): Promise<Spot | null> {
+  const [spot] = await findSpots(reader, [spotId]);
+  return spot ?? null;
+}
+
 export async function countSpots(reader: Reader, tripId: string): Promise<number> {
   const [row] = await reader.execute<{ spotCount: number }>(
     'SELECT count(*) AS spotCount FROM spots WHERE trip_id = ?',

@@ -11,6 +11,12 @@ export function listTrips(reader: Reader): Promise<Trip[]> {
   );
 }
 
+export async function listTripsWithSpots(reader: Reader): Promise<Trip[]> {
+  const rows = await reader.execute<{ id: string }>('SELECT DISTINCT trip_id AS id FROM spots');
+  const tripIds = new Set(rows.map((row) => row.id));
+  return (await listTrips(reader)).filter((trip) => tripIds.has(trip.id));
+}
+
 export async function findTrip(reader: Reader, tripId: string): Promise<Trip | undefined> {
   const [trip] = await selectRecords<Trip>(reader, 'SELECT record FROM trips WHERE id = ?', [
     tripId,

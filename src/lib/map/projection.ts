@@ -1,3 +1,4 @@
+import { clampValue } from '../clampValue';
 import type { Position } from '../geometry';
 import { wrapLongitude } from './routePath';
 
@@ -39,7 +40,7 @@ export function getWorldSizePx(zoom: number): number {
 
 /** Returns the Web Mercator pixel of `position`, relative to latitude 0 and longitude 0. */
 export function projectPosition({ lat, lon }: Position, zoom: number): Pixel {
-  const latRadians = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * RADIANS_PER_DEGREE;
+  const latRadians = clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   const worldSizePx = getWorldSizePx(zoom);
   return {
     x: (lon / 360) * worldSizePx,

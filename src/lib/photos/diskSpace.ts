@@ -10,3 +10,9 @@ export function findDiskFullError(scope: UserScope): AppError | null {
   const message = `availableBytes ${availableBytes} is below MIN_AVAILABLE_BYTES ${MIN_AVAILABLE_BYTES}`;
   return new AppError('disk_full', message);
 }
+
+/** Throws `disk_full` unless the phone has space for a new photo. */
+export function requireDiskSpace(scope: UserScope): void {
+  const diskFullError = findDiskFullError(scope);
+  if (diskFullError) throw diskFullError;
+}

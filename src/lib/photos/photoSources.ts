@@ -2,7 +2,7 @@ import { getAuthorizationHeaders } from '../api/transport';
 import type { UserScope } from '../session/userScope';
 import { getPhotoPath, MAX_EDGE_PX, type PhotoSize } from './photoFiles';
 
-export interface OwnPhotoReference {
+interface OwnPhotoReference {
   originalMediaKey: string;
   editedMediaKey: string | null;
 }
@@ -10,7 +10,7 @@ export interface OwnPhotoReference {
 /** The user's own photo by its keys, or any photo by its URL relative to the API. */
 export type PhotoReference = OwnPhotoReference | { photoUrl: string };
 
-export interface PhotoSource {
+interface PhotoSource {
   uri: string;
   headers?: Record<string, string>;
 }
@@ -19,7 +19,7 @@ export function getDisplayedMediaKey(photo: OwnPhotoReference): string {
   return photo.editedMediaKey ?? photo.originalMediaKey;
 }
 
-export function findLocalPhotoSource(
+function findLocalPhotoSource(
   scope: UserScope,
   photo: PhotoReference,
   size: PhotoSize,

@@ -6,9 +6,8 @@ import type {
   PushMessage,
   PushMessageHandler,
 } from '../adapters/pushGateway';
-import { readNotificationFeed } from './notificationFeed';
 
-/** A PushGateway without a vendor: it reads `GET /notifications` and raises local notifications. */
+/** A PushGateway without a vendor: it polls a feed and raises local notifications. */
 export function createPollingPushGateway(notifier: LocalNotifier): PushGateway {
   const messageHandlers = new Set<PushMessageHandler>();
   // Concurrent polls would deliver a message twice, and a dismissal must follow the last delivery.
@@ -33,9 +32,9 @@ export function createPollingPushGateway(notifier: LocalNotifier): PushGateway {
     register: setRegisteredUser,
     unregister: () => setRegisteredUser(null),
     requestPermission: notifier.requestPermission,
-    pollMessages: (scope) =>
+    pollMessages: (userId, readFeed) =>
       mutex.runExclusive(async () => {
-        if (scope.userId === registeredUserId) await readNotificationFeed(scope, deliverMessage);
+        if (userId === registeredUserId) await readFeed(deliverMessage);
       }),
     onMessage(handler) {
       messageHandlers.add(handler);

@@ -1,17 +1,15 @@
 import { readData } from '../api/client';
-import { ApiError } from '../errors';
+import { ApiError, hasPermanentStatus } from '../errors';
 import type { UserScope } from '../session/userScope';
 import { findDraft, removeDraft, saveDraft } from './draftRepository';
 import { invalidateDraftQueries, invalidateOrderQueries, postcardQueryKeys } from './queryKeys';
 
-const RETRIED_STATUSES = [401, 408, 429];
 const QUOTA_ERROR_CODES = ['postcard_quota_exceeded', 'server_postcard_quota_exceeded'];
 
 /** Returns whether the server examined the order and refused to create it. */
 function isRejection(error: unknown): error is ApiError {
   if (!(error instanceof ApiError)) return false;
-  if (QUOTA_ERROR_CODES.includes(error.code)) return true;
-  return error.status < 500 && !RETRIED_STATUSES.includes(error.status);
+  return hasPermanentStatus(error) || QUOTA_ERROR_CODES.includes(error.code);
 }
 
 /**

@@ -8,7 +8,7 @@ import { Button } from './Button';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
-interface BannerProps {
+export interface BannerProps {
   message: string;
   icon?: IconComponent;
   color?: 'textPrimary' | 'warning' | 'error';

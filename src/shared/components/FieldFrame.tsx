@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
 import { Text } from './Text';
 
-export interface FieldFrameProps {
+interface FieldFrameProps {
   label?: string;
   hint?: string;
   error?: string;

@@ -26,30 +26,28 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.filter((tab) => state.routeNames.includes(tab.routeName)).map(
-        ({ routeName, label, icon }) => {
-          const isSelected = state.routes[state.index]?.name === routeName;
-          const color = isSelected ? 'accent' : 'textSecondary';
-          return (
-            <Touchable
-              key={routeName}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(routeName)}
-              style={styles.tab}
+      {TABS.map(({ routeName, label, icon }) => {
+        const isSelected = state.routes[state.index]?.name === routeName;
+        const color = isSelected ? 'accent' : 'textSecondary';
+        return (
+          <Touchable
+            key={routeName}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(routeName)}
+            style={styles.tab}
+          >
+            <Icon icon={icon} size={24} color={color} />
+            <Text
+              color={color}
+              maxFontSizeMultiplier={1.2}
+              style={[styles.label, isSelected && styles.selectedLabel]}
             >
-              <Icon icon={icon} size={24} color={color} />
-              <Text
-                color={color}
-                maxFontSizeMultiplier={1.2}
-                style={[styles.label, isSelected && styles.selectedLabel]}
-              >
-                {label}
-              </Text>
-            </Touchable>
-          );
-        },
-      )}
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { ImageSize } from '@/lib/adapters/imageProcessor';
+import { clampValue } from '@/lib/clampValue';
 
 import type { Crop, Rectangle, Rotation, Vector } from '../types';
 
@@ -20,13 +21,9 @@ export type HandleName = keyof typeof HANDLE_DIRECTIONS;
 
 const MIN_CROP_FRACTION = 0.15;
 
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
 /** Removes floating-point error: the server rejects a fraction even slightly outside 0 to 1. */
 function roundCrop({ x, y, w, h }: Crop): Crop {
-  const round = (fraction: number): number => clamp(Number(fraction.toFixed(5)), 0, 1);
+  const round = (fraction: number): number => clampValue(Number(fraction.toFixed(5)), 0, 1);
   return { x: round(x), y: round(y), w: round(w), h: round(h) };
 }
 
@@ -56,8 +53,8 @@ export function buildCenteredCrop(size: ImageSize, aspectRatio: number): Crop {
 export function moveCrop(crop: Crop, offset: Vector): Crop {
   return roundCrop({
     ...crop,
-    x: clamp(crop.x + offset.x, 0, 1 - crop.w),
-    y: clamp(crop.y + offset.y, 0, 1 - crop.h),
+    x: clampValue(crop.x + offset.x, 0, 1 - crop.w),
+    y: clampValue(crop.y + offset.y, 0, 1 - crop.h),
   });
 }
 
@@ -78,14 +75,14 @@ export function resizeCrop(
   const minScaleY = Math.min(1, MIN_CROP_FRACTION / crop.h);
   const maxScaleX = (direction.x < 0 ? right : 1 - crop.x) / crop.w;
   const maxScaleY = (direction.y < 0 ? bottom : 1 - crop.y) / crop.h;
-  const uniformScale = clamp(
+  const uniformScale = clampValue(
     (scaleX + scaleY) / 2,
     Math.max(minScaleX, minScaleY),
     Math.min(maxScaleX, maxScaleY),
   );
 
-  const w = crop.w * (isAspectLocked ? uniformScale : clamp(scaleX, minScaleX, maxScaleX));
-  const h = crop.h * (isAspectLocked ? uniformScale : clamp(scaleY, minScaleY, maxScaleY));
+  const w = crop.w * (isAspectLocked ? uniformScale : clampValue(scaleX, minScaleX, maxScaleX));
+  const h = crop.h * (isAspectLocked ? uniformScale : clampValue(scaleY, minScaleY, maxScaleY));
   const x = direction.x < 0 ? right - w : crop.x;
   const y = direction.y < 0 ? bottom - h : crop.y;
   return roundCrop({ x, y, w, h });
@@ -108,8 +105,8 @@ export function getPixelCrop(crop: Crop, { width, height }: ImageSize): Rectangl
   return {
     x,
     y,
-    width: clamp(Math.round(crop.w * width), 1, width - x),
-    height: clamp(Math.round(crop.h * height), 1, height - y),
+    width: clampValue(Math.round(crop.w * width), 1, width - x),
+    height: clampValue(Math.round(crop.h * height), 1, height - y),
   };
 }
 

@@ -10,15 +10,23 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { strings } from '@/shared/constants/strings';
 import { sizes, spacing } from '@/shared/constants/theme';
+import { showActionToast } from '@/shared/utils/actionToast';
 import { formatNumber } from '@/shared/utils/numberFormat';
 
 import { useToggleSave } from '../hooks/useToggleSave';
 import type { TripListing } from '../types';
 import { formatRoute } from '../utils/routeFormat';
 import { COLLAGE_HEIGHT, PhotoCollage } from './PhotoCollage';
-import { showUndoToast } from './UndoToast';
 
 const savingStrings = strings.explore.saving;
+
+function showUndoToast(onUndo: () => void): void {
+  showActionToast({
+    icon: Bookmark,
+    message: savingStrings.removed,
+    action: { label: savingStrings.undo, onPress: onUndo },
+  });
+}
 
 interface ListingCardProps {
   trip: TripListing;

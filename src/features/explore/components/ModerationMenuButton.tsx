@@ -1,10 +1,8 @@
 import Ban from 'lucide-react-native/icons/ban';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import { type ReactNode, useState } from 'react';
 
-import { IconButton } from '@/shared/components/IconButton';
-import { MenuSheet } from '@/shared/components/MenuSheet';
+import { MenuButton } from '@/shared/components/MenuButton';
 import { strings } from '@/shared/constants/strings';
 import { goBack } from '@/shared/utils/navigation';
 
@@ -17,35 +15,26 @@ interface ModerationMenuButtonProps {
 }
 
 export function ModerationMenuButton({ trip }: ModerationMenuButtonProps): ReactNode {
-  const [openSheet, setOpenSheet] = useState<'menu' | 'report' | 'block' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'report' | 'block' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label={strings.common.more}
-        variant="floating"
-        onPress={() => setOpenSheet('menu')}
+      <MenuButton
+        title={trip.title}
+        items={[
+          {
+            icon: Flag,
+            label: strings.explore.report.action,
+            onPress: () => setOpenSheet('report'),
+          },
+          {
+            icon: Ban,
+            label: strings.explore.blocking.action(trip.author.displayName),
+            isDestructive: true,
+            onPress: () => setOpenSheet('block'),
+          },
+        ]}
       />
-      {openSheet === 'menu' && (
-        <MenuSheet
-          title={trip.title}
-          items={[
-            {
-              icon: Flag,
-              label: strings.explore.report.action,
-              onPress: () => setOpenSheet('report'),
-            },
-            {
-              icon: Ban,
-              label: strings.explore.blocking.action(trip.author.displayName),
-              isDestructive: true,
-              onPress: () => setOpenSheet('block'),
-            },
-          ]}
-          onClose={closeSheet}
-        />
-      )}
       {openSheet === 'report' && <ReportSheet shareSlug={trip.shareSlug} onClose={closeSheet} />}
       {openSheet === 'block' && (
         <BlockSheet author={trip.author} onBlocked={goBack} onClose={closeSheet} />

@@ -4,7 +4,7 @@ import { toast } from 'sonner-native';
 
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
-import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
+import { DiscardSheet } from '@/shared/components/DiscardSheet';
 import { FormTextField } from '@/shared/components/FormTextField';
 import { ListRow } from '@/shared/components/ListRow';
 import { ListSection } from '@/shared/components/ListSection';
@@ -17,7 +17,6 @@ import { MAX_REPORT_DETAILS_LENGTH, reportFormSchema } from '../schema';
 import type { ReportFormValues, ReportReason } from '../types';
 
 const reportStrings = strings.explore.report;
-const discardStrings = strings.common.discard;
 const REASONS = Object.keys(reportStrings.reasons) as ReportReason[];
 const validateForm = createFormValidator(reportFormSchema);
 
@@ -34,7 +33,7 @@ function DetailsSheet({
   const reportTrip = useReportTrip();
   const showError = useErrorToast();
   const formRef = useRef<FormikProps<ReportFormValues>>(null);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
 
   function handleSent(): void {
     toast.success(reportStrings.done);
@@ -47,7 +46,7 @@ function DetailsSheet({
   }
 
   function requestClose(): void {
-    if (formRef.current?.dirty) setIsConfirmingDiscard(true);
+    if (formRef.current?.dirty) setIsDiscardSheetOpen(true);
     else onClose();
   }
 
@@ -74,16 +73,8 @@ function DetailsSheet({
           )}
         </Formik>
       </BottomSheet>
-      {isConfirmingDiscard && (
-        <ConfirmSheet
-          title={discardStrings.title}
-          message={discardStrings.message}
-          confirmLabel={discardStrings.confirm}
-          cancelLabel={discardStrings.cancel}
-          isDestructive
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
+      {isDiscardSheetOpen && (
+        <DiscardSheet onConfirm={onClose} onClose={() => setIsDiscardSheetOpen(false)} />
       )}
     </>
   );

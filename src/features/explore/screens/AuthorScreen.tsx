@@ -32,7 +32,7 @@ function AuthorHeader({ author }: { author: Author }): ReactNode {
         <Text role="heading" variant="title">
           {author.displayName}
         </Text>
-        <Text color="textSecondary">@{author.handle}</Text>
+        <Text color="textSecondary">{strings.account.handle.format(author.handle)}</Text>
       </View>
     </View>
   );

@@ -44,7 +44,7 @@ export function BlockedUsersScreen(): ReactNode {
           <Card style={styles.row}>
             <AuthorSummary
               author={item}
-              caption={`@${item.handle}`}
+              caption={strings.account.handle.format(item.handle)}
               trailing={<UnblockButton author={item} variant="link" />}
             />
           </Card>

@@ -5,7 +5,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useCallback } from 'react';
 
-import { TripView, type TripViewName } from '@/features/timeline';
+import { TripView, type TripViewParameters } from '@/features/timeline';
 import { useUser } from '@/lib/session/hooks';
 import { Banner } from '@/shared/components/Banner';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -42,12 +42,7 @@ function OwnTripBanner({ tripId }: { tripId: string }): ReactNode {
   return <Banner icon={Eye} message={tripStrings.ownTrip} action={action} />;
 }
 
-interface ViewParameters {
-  view: TripViewName;
-  focusedSpotId?: string;
-}
-
-interface PublicTripViewProps extends ViewParameters {
+interface PublicTripViewProps extends TripViewParameters {
   trip: PublicTrip;
   query: UseQueryResult;
 }
@@ -96,7 +91,7 @@ function PublicTripView({ trip, query, ...viewParameters }: PublicTripViewProps)
   );
 }
 
-interface PublicTripScreenProps extends ViewParameters {
+interface PublicTripScreenProps extends TripViewParameters {
   shareSlug: string;
 }
 

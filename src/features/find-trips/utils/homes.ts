@@ -17,7 +17,7 @@ interface Residence {
   endMs: number;
 }
 
-export interface Homes {
+interface Homes {
   residences: Residence[];
   /** For a time outside every residence: each cell with a residence, and the most visited cell. */
   fallbackPositions: Position[];

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { clampValue } from '@/lib/clampValue';
 import { getPositionAtOffset, type MapCamera } from '@/lib/map/projection';
 import { useAdapters } from '@/lib/runtime';
 import { IconButton } from '@/shared/components/IconButton';
@@ -15,7 +16,6 @@ import { radius } from '@/shared/constants/theme';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 
 import { BUILDING_ZOOM } from '../constants';
-import { clampValue } from '../utils/camera';
 
 const PAN_STEP_PX = 40;
 const ZOOM_STEP = 1.5;

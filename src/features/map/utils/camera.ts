@@ -1,3 +1,4 @@
+import { clampValue } from '@/lib/clampValue';
 import type { Position } from '@/lib/geometry';
 import {
   getContentSize,
@@ -11,13 +12,9 @@ import { buildRoutePath } from '@/lib/map/routePath';
 /** Keeps a marker and its count inside the content area. */
 const FIT_MARGIN_PX = 52;
 
-export interface ZoomRange {
+interface ZoomRange {
   minZoom: number;
   maxZoom: number;
-}
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.max(min, Math.min(max, value));
 }
 
 function getExtent(values: number[]): { middle: number; length: number } {

@@ -1,13 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useEffect } from 'react';
-import { toast } from 'sonner-native';
 
 import type { PushMessage } from '@/lib/adapters/pushGateway';
 import { invalidateOrderQueries, postcardQueryKeys } from '@/lib/postcards/queryKeys';
 import { useUserScope } from '@/lib/session/hooks';
 import { MINUTE_MS } from '@/lib/time/timeZones';
 import { strings } from '@/shared/constants/strings';
+import { showActionToast } from '@/shared/utils/actionToast';
 
 import {
   pollPushMessages,
@@ -20,15 +22,11 @@ function openOrder({ postcardId }: PushMessage): void {
 }
 
 function showMessageToast(message: PushMessage): void {
-  const showToast = message.kind === 'mailed' ? toast.success : toast.error;
-  const toastId = showToast(message.body, {
-    action: {
-      label: strings.postcards.notifications.open,
-      onClick() {
-        toast.dismiss(toastId);
-        openOrder(message);
-      },
-    },
+  showActionToast({
+    icon: message.kind === 'mailed' ? MailCheck : CircleAlert,
+    color: message.kind === 'mailed' ? 'textPrimary' : 'error',
+    message: message.body,
+    action: { label: strings.postcards.notifications.open, onPress: () => openOrder(message) },
   });
 }
 

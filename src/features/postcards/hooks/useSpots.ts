@@ -1,10 +1,10 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { findSpot } from '@/lib/database/spotRepository';
+import { listTripsWithSpots } from '@/lib/database/tripRepository';
 import type { Spot, Trip } from '@/lib/database/types';
 import { postcardQueryKeys } from '@/lib/postcards/queryKeys';
 import { useUserScope } from '@/lib/session/hooks';
-
-import { findSpot, listTripsWithSpots } from '../services/spotQueries';
 
 export function useTripsWithSpots(): UseQueryResult<Trip[]> {
   const { database } = useUserScope();

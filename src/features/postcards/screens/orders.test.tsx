@@ -72,7 +72,7 @@ test('a draft can be deleted from the list', async () => {
   expect(await screen.findByText('No postcards yet')).toBeOnTheScreen();
 });
 
-test('a message that arrives in the foreground shows a toast', async () => {
+async function emitFailureMessageOnList() {
   const { phone, account, postcard } = await openListWithOrder();
   await screen.findByLabelText('Status: Submitted');
 
@@ -84,8 +84,20 @@ test('a message that arrives in the foreground shows a toast', async () => {
     title: 'Postcard not sent',
     body: 'We couldn’t send your postcard.',
   });
+}
+
+test('a message that arrives in the foreground shows a toast', async () => {
+  await emitFailureMessageOnList();
 
   expect(await screen.findByText('We couldn’t send your postcard.')).toBeOnTheScreen();
+});
+
+test('the button of a message’s toast opens the order', async () => {
+  await emitFailureMessageOnList();
+
+  await press('View');
+
+  expect(await screen.findByLabelText('Front of the postcard')).toBeOnTheScreen();
 });
 
 test('the notification permission is requested only after the first order', async () => {

@@ -1,8 +1,8 @@
 import { readData } from '@/lib/api/client';
+import { reportUnexpectedError } from '@/lib/session/reportUnexpectedError';
 import type { UserScope } from '@/lib/session/userScope';
 
 import type { AddressRules } from '../types';
-import { reportUnexpectedError } from './reportUnexpectedError';
 
 // The rules are the same for every user, so the key has no user prefix.
 const ADDRESS_RULES_KEY = 'addressRules';

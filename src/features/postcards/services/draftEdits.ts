@@ -1,4 +1,5 @@
 import type { Transaction } from '@/lib/database/database';
+import { findSpot } from '@/lib/database/spotRepository';
 import { AppError } from '@/lib/errors';
 import { commitEdit } from '@/lib/journal/commitEdit';
 import { findDraft, removeDraft, saveDraft } from '@/lib/postcards/draftRepository';
@@ -8,7 +9,6 @@ import type { UserScope } from '@/lib/session/userScope';
 
 import { getRemainingRejection } from '../utils/rejections';
 import { findSendBlocker } from '../utils/sendBlocker';
-import { findSpot } from './spotQueries';
 
 /** Creates or replaces the draft, unless it is frozen. */
 async function writeDraft(

@@ -1,6 +1,7 @@
+import { reportUnexpectedError } from '@/lib/session/reportUnexpectedError';
 import type { UserScope } from '@/lib/session/userScope';
 
-import { reportUnexpectedError } from './reportUnexpectedError';
+import { readNotificationFeed } from './notificationFeed';
 
 // The permission belongs to the installation, so the key has no user prefix.
 const PERMISSION_REQUESTED_KEY = 'isNotificationPermissionRequested';
@@ -23,7 +24,7 @@ export function registerPushUser(scope: UserScope): void {
 export async function pollPushMessages(scope: UserScope): Promise<void> {
   registerPushUser(scope);
   await scope.adapters.pushGateway
-    .pollMessages(scope)
+    .pollMessages(scope.userId, (deliverMessage) => readNotificationFeed(scope, deliverMessage))
     .catch((error: unknown) => reportUnexpectedError(scope, error));
 }
 

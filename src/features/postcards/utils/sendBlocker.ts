@@ -1,6 +1,6 @@
 import type { Spot } from '@/lib/database/types';
 
-export type SendBlocker = 'postcard_photo_deleted' | 'postcard_offline' | 'postcard_photo_unsynced';
+type SendBlocker = 'postcard_photo_deleted' | 'postcard_offline' | 'postcard_photo_unsynced';
 
 /** Returns the error code of the condition that prevents Confirm, or null if none does. */
 export function findSendBlocker(spot: Spot | null, isOnline: boolean): SendBlocker | null {

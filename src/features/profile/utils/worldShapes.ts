@@ -24,7 +24,7 @@ interface CountryShape {
   area: number;
 }
 
-export interface WorldMapLayers {
+interface WorldMapLayers {
   unvisitedPath: string;
   visitedPath: string;
   /** One for each visited country whose shape is absent or too small to see. */

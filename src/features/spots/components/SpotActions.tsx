@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ImageIcon from 'lucide-react-native/icons/image';
 import MapIcon from 'lucide-react-native/icons/map';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -10,7 +9,7 @@ import { hasPosition } from '@/lib/geometry';
 import type { OwnSpot } from '@/lib/journal/types';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { IconButton } from '@/shared/components/IconButton';
-import { MenuSheet } from '@/shared/components/MenuSheet';
+import { MenuButton } from '@/shared/components/MenuButton';
 import { strings } from '@/shared/constants/strings';
 import { goBack } from '@/shared/utils/navigation';
 import { formatPlace } from '@/shared/utils/placeFormat';
@@ -24,7 +23,7 @@ interface SpotActionsProps {
 
 /** The owner's buttons over the photo, with the sheets that they open. */
 export function SpotActions({ spot, isCover }: SpotActionsProps): ReactNode {
-  const [openSheet, setOpenSheet] = useState<'menu' | 'deletion' | null>(null);
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
   const setCoverSpot = useSetCoverSpot(spot);
   const deleteSpot = useDeleteSpot(spot);
 
@@ -49,7 +48,7 @@ export function SpotActions({ spot, isCover }: SpotActionsProps): ReactNode {
       icon: Trash,
       label: strings.spots.deletion.action,
       isDestructive: true,
-      onPress: () => setOpenSheet('deletion'),
+      onPress: () => setIsDeleteSheetOpen(true),
     },
   ].filter((item) => item !== false);
 
@@ -61,23 +60,15 @@ export function SpotActions({ spot, isCover }: SpotActionsProps): ReactNode {
         label={strings.spots.editPhoto}
         onPress={() => router.navigate(`/trips/${spot.tripId}/spots/${spot.id}/edit`)}
       />
-      <IconButton
-        variant="floating"
-        icon={Ellipsis}
-        label={strings.common.more}
-        onPress={() => setOpenSheet('menu')}
-      />
-      {openSheet === 'menu' && (
-        <MenuSheet title={formatPlace(spot)} items={menuItems} onClose={() => setOpenSheet(null)} />
-      )}
-      {openSheet === 'deletion' && (
+      <MenuButton title={formatPlace(spot)} items={menuItems} />
+      {isDeleteSheetOpen && (
         <ConfirmSheet
           title={strings.spots.deletion.title}
           message={strings.spots.deletion.message}
           confirmLabel={strings.spots.deletion.confirm}
           isDestructive
           onConfirm={confirmDeletion}
-          onClose={() => setOpenSheet(null)}
+          onClose={() => setIsDeleteSheetOpen(false)}
         />
       )}
     </>

@@ -1,12 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/shared/components/IconButton';
+import { FloatingBackButton } from '@/shared/components/FloatingBackButton';
 import { LightStatusBar } from '@/shared/components/LightStatusBar';
-import { strings } from '@/shared/constants/strings';
 import { spacing } from '@/shared/constants/theme';
 import { useColors } from '@/shared/theme/ThemeContext';
 
@@ -24,13 +22,7 @@ export function ViewerHeader({ onBack, children }: ViewerHeaderProps): ReactNode
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       <LightStatusBar />
       <LinearGradient colors={[colors.backdrop, 'transparent']} style={styles.gradient} />
-      <IconButton
-        variant="floating"
-        icon={ChevronLeft}
-        label={strings.common.back}
-        onPress={onBack}
-        style={styles.backButton}
-      />
+      <FloatingBackButton onPress={onBack} style={styles.backButton} />
       {children}
     </View>
   );

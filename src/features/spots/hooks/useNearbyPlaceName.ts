@@ -1,17 +1,10 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
-
-import { geocodePosition, getPlaceName } from '@/lib/journal/places';
-import { useUserScope } from '@/lib/session/hooks';
+import { usePlace } from '@/lib/journal/hooks';
+import { getPlaceName } from '@/lib/journal/places';
 
 import type { NearbyPosition } from '../types';
 
 /** Returns null until the name is known, which offline may be never. */
 export function useNearbyPlaceName(position: NearbyPosition): string | null {
-  const scope = useUserScope();
-  const { data: place } = useQuery({
-    queryKey: ['places', position.lat, position.lon],
-    queryFn: position.placeName ? skipToken : () => geocodePosition(scope, position),
-    staleTime: Infinity,
-  });
+  const place = usePlace(position.placeName ? null : position);
   return position.placeName ?? (place ? getPlaceName(place) : null);
 }

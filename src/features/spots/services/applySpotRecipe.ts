@@ -2,7 +2,7 @@ import { storeEditedPhoto } from '@/features/editor';
 import type { ImageSize } from '@/lib/adapters/imageProcessor';
 import type { EditRecipe, Spot } from '@/lib/database/types';
 import { type SpotChanges, updateSpots } from '@/lib/journal/spotEdits';
-import { findDiskFullError } from '@/lib/photos/diskSpace';
+import { requireDiskSpace } from '@/lib/photos/diskSpace';
 import { ensurePhotoFile } from '@/lib/photos/photoTransfers';
 import type { UserScope } from '@/lib/session/userScope';
 
@@ -31,8 +31,7 @@ export async function applySpotRecipe(
   spot: Spot,
   recipe: EditRecipe | null,
 ): Promise<void> {
-  const diskFullError = findDiskFullError(scope);
-  if (diskFullError) throw diskFullError;
+  requireDiskSpace(scope);
   const originalUri = await ensurePhotoFile(scope, spot.originalMediaKey, 'full');
   const changes = await renderMedia(scope, originalUri, recipe);
   await updateSpots(scope, [spot.id], () => changes);

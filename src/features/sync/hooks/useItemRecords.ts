@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { Reader } from '@/lib/database/database';
 import { tripQueryKeys } from '@/lib/database/queryKeys';
-import { findSpots } from '@/lib/database/spotRepository';
+import { findSpot } from '@/lib/database/spotRepository';
 import { findTrip } from '@/lib/database/tripRepository';
 import type { Spot, Trip } from '@/lib/database/types';
 import type { OutboxPayload } from '@/lib/outbox/types';
@@ -10,7 +10,7 @@ import { useUserScope } from '@/lib/session/hooks';
 
 interface ItemRecords {
   trip?: Trip;
-  spot?: Spot;
+  spot?: Spot | null;
 }
 
 async function findItemRecords(
@@ -18,7 +18,7 @@ async function findItemRecords(
   { tripId, spotId }: OutboxPayload,
 ): Promise<ItemRecords> {
   const trip = tripId ? await findTrip(reader, tripId) : undefined;
-  const [spot] = spotId ? await findSpots(reader, [spotId]) : [];
+  const spot = spotId ? await findSpot(reader, spotId) : null;
   return { trip, spot };
 }
 

@@ -5,6 +5,7 @@ import {
 } from '@/lib/database/mediaRepository';
 import { getPhotoDirectory } from '@/lib/photos/photoFiles';
 import type { UserScope } from '@/lib/session/userScope';
+import { splitIntoChunks } from '@/shared/utils/chunks';
 
 // Deleting blocks the JavaScript thread and the database, so both are released between chunks.
 const KEYS_PER_TRANSACTION = 25;
@@ -14,9 +15,10 @@ const KEYS_PER_TRANSACTION = 25;
  * but never attached to a spot. Photos that `scope` has stored and not yet attached stay.
  */
 export async function deleteUnusedFiles(scope: UserScope): Promise<void> {
-  const queue = await scope.database.read((reader) => listCleanupCandidates(reader, scope.id));
-  while (queue.length > 0) {
-    const mediaKeys = queue.splice(0, KEYS_PER_TRANSACTION);
+  const candidateKeys = await scope.database.read((reader) =>
+    listCleanupCandidates(reader, scope.id),
+  );
+  for (const mediaKeys of splitIntoChunks(candidateKeys, KEYS_PER_TRANSACTION)) {
     // Inside the transaction, no write can reference a key between its check and its deletion.
     await scope.database.write(async (transaction) => {
       for (const mediaKey of await findUnreferencedKeys(transaction, mediaKeys)) {

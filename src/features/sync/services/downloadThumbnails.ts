@@ -1,6 +1,7 @@
 import { listMissingThumbnails, markThumbnailsStored } from '@/lib/database/mediaRepository';
 import { ensurePhotoFile } from '@/lib/photos/photoTransfers';
 import type { UserScope } from '@/lib/session/userScope';
+import { splitIntoChunks } from '@/shared/utils/chunks';
 
 import { getNetworkAccess } from './networkAccess';
 
@@ -10,10 +11,10 @@ const MIN_AVAILABLE_BYTES = 200 * 1024 ** 2;
 
 /** Stores the small photo of each synced spot, newest first. The next run retries what fails. */
 export async function downloadThumbnails(scope: UserScope): Promise<void> {
-  const queue = await scope.database.read(listMissingThumbnails);
-  while (queue.length > 0 && (await getNetworkAccess(scope)).canTransferPhotos) {
+  const missingThumbnails = await scope.database.read(listMissingThumbnails);
+  for (const thumbnails of splitIntoChunks(missingThumbnails, MAX_ACTIVE_DOWNLOADS)) {
+    if (!(await getNetworkAccess(scope)).canTransferPhotos) return;
     if (scope.adapters.files.getAvailableBytes() < MIN_AVAILABLE_BYTES) return;
-    const thumbnails = queue.splice(0, MAX_ACTIVE_DOWNLOADS);
     const results = await Promise.allSettled(
       thumbnails.map(({ mediaKey }) => ensurePhotoFile(scope, mediaKey, 'small')),
     );

@@ -1,9 +1,9 @@
+import { reportUnexpectedError } from '@/lib/session/reportUnexpectedError';
 import type { UserScope } from '@/lib/session/userScope';
 
 import type { OutboxBatch, SyncStatusStore } from '../types';
 import { selectNextBatch } from '../utils/batchSelection';
 import { ConflictError, recordFailure } from '../utils/retryPolicy';
-import { reportUnexpectedError } from './errorReporting';
 import { getNetworkAccess } from './networkAccess';
 import { sendBatch } from './sendBatch';
 

@@ -3,11 +3,11 @@ import { getErrorCode } from '@/lib/errors';
 import type { OutboxItem } from '@/lib/outbox/types';
 import { uploadPhoto } from '@/lib/photos/photoTransfers';
 import { submitPostcard } from '@/lib/postcards/submitPostcard';
+import { reportUnexpectedError } from '@/lib/session/reportUnexpectedError';
 import type { UserScope } from '@/lib/session/userScope';
 
 import type { OutboxBatch } from '../types';
 import { ConflictError } from '../utils/retryPolicy';
-import { reportUnexpectedError } from './errorReporting';
 import { applySpotDeletions, applyTripDeletion } from './remoteChanges';
 import { sendSpots } from './sendSpots';
 import { sendTrip } from './sendTrip';

@@ -1,7 +1,7 @@
 import { readData } from '@/lib/api/client';
 import type { ApiSchemas } from '@/lib/api/types';
 import type { Transaction } from '@/lib/database/database';
-import { findSpots, saveSpots } from '@/lib/database/spotRepository';
+import { findSpot, findSpots, saveSpots } from '@/lib/database/spotRepository';
 import type { Spot } from '@/lib/database/types';
 import { addPendingUploads, getMediaKeys } from '@/lib/database/uploadRepository';
 import { AppError, getErrorCode } from '@/lib/errors';
@@ -37,7 +37,7 @@ async function resolveRejection(
   transaction: Transaction,
   { id, code }: ApiSchemas['RejectedSpot'],
 ): Promise<void> {
-  const [spot] = await findSpots(transaction, [id]);
+  const spot = await findSpot(transaction, id);
   if (!spot) return;
   switch (code) {
     case 'spot_deleted':

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 
 import { NO_ATTEMPTS, type Outbox } from '@/lib/outbox/outbox';
+import { reportUnexpectedError } from '@/lib/session/reportUnexpectedError';
 import type { UserScope } from '@/lib/session/userScope';
 
 import type { SyncStatus, SyncStatusStore } from '../types';
@@ -9,7 +10,6 @@ import { createSingleFlight } from '../utils/singleFlight';
 import { deleteUnusedFiles } from './deleteUnusedFiles';
 import { downloadThumbnails } from './downloadThumbnails';
 import { drainOutbox } from './drainOutbox';
-import { reportUnexpectedError } from './errorReporting';
 import { geocodeSpots } from './geocodeSpots';
 import { pullChanges } from './pullChanges';
 

@@ -10,7 +10,7 @@ import { AppState } from 'react-native';
 
 import { deleteSpots } from '@/lib/journal/spotEdits';
 import { createTrip, updateTrip } from '@/lib/journal/tripEdits';
-import { findLocalPhotoSource } from '@/lib/photos/photoSources';
+import { getPhotoPath } from '@/lib/photos/photoFiles';
 import { DAY_MS } from '@/lib/time/timeZones';
 
 import { startSyncTriggers } from './syncTriggers';
@@ -110,9 +110,8 @@ test('a pull is followed by the download of thumbnails', async () => {
 
   await startTriggers(client);
 
-  await waitUntil(() =>
-    expect(findLocalPhotoSource(client.scope, spots[0], 'small')).toBeDefined(),
-  );
+  const thumbnailPath = getPhotoPath(client.scope.userId, spots[0].originalMediaKey, 'small');
+  await waitUntil(() => expect(client.phone.files.hasFile(thumbnailPath)).toBe(true));
 });
 
 test('deleting a spot deletes its files, offline too', async () => {

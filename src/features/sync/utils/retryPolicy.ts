@@ -1,10 +1,9 @@
-import { ApiError, AppError, getErrorCode, NetworkError } from '@/lib/errors';
+import { ApiError, AppError, getErrorCode, hasPermanentStatus, NetworkError } from '@/lib/errors';
 import type { OutboxItem } from '@/lib/outbox/types';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time/timeZones';
 
 const BACKOFF_DELAYS_MS = [0.5 * MINUTE_MS, 2 * MINUTE_MS, 10 * MINUTE_MS];
 const MAX_ATTEMPTS = 8;
-const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
 
 /** The server refused a record for a cause that the phone removes by itself, or by a pull. */
 export class ConflictError extends AppError {
@@ -15,9 +14,7 @@ export class ConflictError extends AppError {
 
 function isPermanentError(error: unknown): boolean {
   if (error instanceof NetworkError || error instanceof ConflictError) return false;
-  if (error instanceof ApiError) {
-    return error.status < 500 && !TRANSIENT_CLIENT_STATUSES.includes(error.status);
-  }
+  if (error instanceof ApiError) return hasPermanentStatus(error);
   return error instanceof AppError;
 }
 

@@ -1,6 +1,7 @@
-import { DAY_MS, MINUTE_MS } from '@/lib/time/timeZones';
+import { DAY_MS } from '@/lib/time/timeZones';
 import { strings } from '@/shared/constants/strings';
 import { formatDate, formatTime } from '@/shared/utils/dateFormat';
+import { getDeviceClockTimeMs } from '@/shared/utils/deviceTime';
 
 import type { SyncSummary, UnsyncedCounts } from '../types';
 
@@ -8,10 +9,6 @@ const FAILURE_REASONS: Record<string, string> = {
   ...strings.errors,
   ...strings.sync.failureReasons,
 };
-
-function getDeviceClockTimeMs(instantMs: number): number {
-  return instantMs - new Date(instantMs).getTimezoneOffset() * MINUTE_MS;
-}
 
 function formatLastSync(syncedAtMs: number | null): string {
   if (syncedAtMs === null) return strings.sync.neverSynced;

@@ -9,8 +9,8 @@ import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { strings } from '@/shared/constants/strings';
 import { sizes, spacing } from '@/shared/constants/theme';
+import { useJournalEdit } from '@/shared/hooks/useJournalEdit';
 
-import { useTimelineEdit } from '../hooks/useTimelineEdit';
 import { clearDayOrder } from '../services/timelineEdits';
 import { listSpotIds } from '../utils/dayOrder';
 import { SelectionMark } from './SelectionMark';
@@ -21,7 +21,7 @@ interface ManualOrderNoticeProps {
 
 /** Offers "Sort by time". Renders nothing for a day without a manual order. */
 export function ManualOrderNotice({ day }: ManualOrderNoticeProps): ReactNode {
-  const sortByTime = useTimelineEdit({
+  const sortByTime = useJournalEdit({
     save: clearDayOrder,
     successMessage: strings.trips.order.sorted(day.dayIndex),
   });

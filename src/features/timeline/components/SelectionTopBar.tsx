@@ -5,7 +5,7 @@ import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
 import { strings } from '@/shared/constants/strings';
 
-import { TopBar } from './TripTopBar';
+import { TopBar } from './TopBar';
 
 const selectionStrings = strings.trips.selection;
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { findNearbyPosition, LocationSheet } from '@/features/spots';
 import { hasPosition, type Position } from '@/lib/geometry';
 import { strings } from '@/shared/constants/strings';
+import { useJournalEdit } from '@/shared/hooks/useJournalEdit';
 
-import { useTimelineEdit } from '../hooks/useTimelineEdit';
 import { setSpotPositions } from '../services/timelineEdits';
 import type { SelectionSheetProps } from '../types';
 import { listSpotIds } from '../utils/dayOrder';
@@ -15,7 +15,7 @@ export function SetLocationSheet({
   onSaved,
   onClose,
 }: SelectionSheetProps): ReactNode {
-  const setPositions = useTimelineEdit({
+  const setPositions = useJournalEdit({
     save: (scope, position: Position) => setSpotPositions(scope, listSpotIds(spots), position),
     successMessage: strings.trips.selection.locationSet(spots.length),
     onSuccess: onSaved,

@@ -14,9 +14,9 @@ import { ListSection } from '@/shared/components/ListSection';
 import { Text } from '@/shared/components/Text';
 import { strings } from '@/shared/constants/strings';
 import { spacing } from '@/shared/constants/theme';
+import { useJournalEdit } from '@/shared/hooks/useJournalEdit';
 import { formatDateTime, formatSpotTime } from '@/shared/utils/dateFormat';
 
-import { useTimelineEdit } from '../hooks/useTimelineEdit';
 import { shiftSpotTimes } from '../services/timelineEdits';
 import type { SelectionSheetProps } from '../types';
 import { listSpotIds } from '../utils/dayOrder';
@@ -34,7 +34,7 @@ export function ShiftTimeSheet({
   const { timeZone } = journal.trip;
   const [shiftMs, setShiftMs] = useState(0);
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
-  const shiftTimes = useTimelineEdit({
+  const shiftTimes = useJournalEdit({
     save: (scope) => shiftSpotTimes(scope, listSpotIds(spots), shiftMs, timeZone),
     successMessage: shiftStrings.done(spots.length, formatTimeShift(shiftMs)),
     onSuccess: onSaved,

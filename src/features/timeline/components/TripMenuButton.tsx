@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,8 +6,8 @@ import { type ReactNode, useState } from 'react';
 
 import { DeleteTripSheet } from '@/features/trips';
 import type { TripJournal } from '@/lib/journal/types';
-import { IconButton } from '@/shared/components/IconButton';
-import { type MenuItem, MenuSheet } from '@/shared/components/MenuSheet';
+import { MenuButton } from '@/shared/components/MenuButton';
+import type { MenuItem } from '@/shared/components/MenuSheet';
 import { strings } from '@/shared/constants/strings';
 
 interface TripMenuButtonProps {
@@ -20,8 +19,7 @@ export function TripMenuButton({
   journal: { trip, days },
   onSelectSpots,
 }: TripMenuButtonProps): ReactNode {
-  const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
-  const closeSheet = (): void => setOpenSheet(null);
+  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
 
   const selectItem: MenuItem = {
     icon: ListChecks,
@@ -39,21 +37,17 @@ export function TripMenuButton({
       icon: Trash,
       label: strings.trips.deletion.action,
       isDestructive: true,
-      onPress: () => setOpenSheet('delete'),
+      onPress: () => setIsDeleteSheetOpen(true),
     },
   ];
   const items = days.length > 0 ? [selectItem, ...tripItems] : tripItems;
 
   return (
     <>
-      <IconButton
-        icon={Ellipsis}
-        label={strings.common.more}
-        variant="floating"
-        onPress={() => setOpenSheet('menu')}
-      />
-      {openSheet === 'menu' && <MenuSheet title={trip.title} items={items} onClose={closeSheet} />}
-      {openSheet === 'delete' && <DeleteTripSheet trip={trip} onClose={closeSheet} />}
+      <MenuButton title={trip.title} items={items} />
+      {isDeleteSheetOpen && (
+        <DeleteTripSheet trip={trip} onClose={() => setIsDeleteSheetOpen(false)} />
+      )}
     </>
   );
 }

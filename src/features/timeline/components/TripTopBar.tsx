@@ -1,66 +1,13 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FloatingBackButton } from '@/shared/components/FloatingBackButton';
 import { IconButton } from '@/shared/components/IconButton';
-import { Text } from '@/shared/components/Text';
+import { LightStatusBar } from '@/shared/components/LightStatusBar';
 import { strings } from '@/shared/constants/strings';
-import { spacing } from '@/shared/constants/theme';
-import { createThemedStyles } from '@/shared/theme/createThemedStyles';
-import { goBack } from '@/shared/utils/navigation';
 
-import { useTopBarHeight } from '../hooks/useTopBarHeight';
-
-const FADE_DURATION_MS = 150;
-
-export function BackButton(): ReactNode {
-  return (
-    <IconButton
-      icon={ChevronLeft}
-      label={strings.common.back}
-      variant="floating"
-      onPress={goBack}
-    />
-  );
-}
-
-interface TopBarProps {
-  /** Without a title the bar is transparent. */
-  title?: string;
-  leading: ReactNode;
-  children?: ReactNode;
-}
-
-/** A bar that overlays the top of a full-bleed screen. */
-export function TopBar({ title, leading, children }: TopBarProps): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const height = useTopBarHeight();
-  return (
-    <View style={[styles.bar, { height, paddingTop: insets.top }]}>
-      {title !== undefined && (
-        <Animated.View
-          entering={FadeIn.duration(FADE_DURATION_MS)}
-          style={[StyleSheet.absoluteFill, styles.background]}
-        />
-      )}
-      {leading}
-      <View style={styles.title}>
-        {title !== undefined && (
-          <Text variant="subtitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {title}
-          </Text>
-        )}
-      </View>
-      {children}
-    </View>
-  );
-}
+import { TopBar } from './TopBar';
 
 interface TripTopBarProps {
   title: string;
@@ -76,10 +23,9 @@ export function TripTopBar({
   onShowMap,
   children,
 }: TripTopBarProps): ReactNode {
-  const isFocused = useIsFocused();
   return (
-    <TopBar title={isOverCover ? undefined : title} leading={<BackButton />}>
-      {isOverCover && isFocused && <StatusBar style="light" />}
+    <TopBar title={isOverCover ? undefined : title} leading={<FloatingBackButton />}>
+      {isOverCover && <LightStatusBar />}
       {!isOverCover && (
         <IconButton
           icon={MapIcon}
@@ -92,24 +38,3 @@ export function TripTopBar({
     </TopBar>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  bar: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    zIndex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    pointerEvents: 'box-none',
-  },
-  background: {
-    borderBottomWidth: 1,
-    borderBottomColor: colors.outline,
-    backgroundColor: colors.background,
-  },
-  title: { flex: 1, paddingHorizontal: spacing.xs, pointerEvents: 'none' },
-}));

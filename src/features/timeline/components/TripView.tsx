@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TripMap } from '@/features/map';
 import type { Day } from '@/lib/journal/types';
+import { FloatingBackButton } from '@/shared/components/FloatingBackButton';
 import { Screen } from '@/shared/components/Screen';
 import { SegmentedControl } from '@/shared/components/SegmentedControl';
 import { strings } from '@/shared/constants/strings';
@@ -12,18 +13,15 @@ import { shadows, spacing } from '@/shared/constants/theme';
 import { useColors } from '@/shared/theme/ThemeContext';
 
 import { useHeaderScroll } from '../hooks/useHeaderScroll';
-import type { TimelineProps, TripOverview, TripViewName } from '../types';
+import type { TimelineProps, TripOverview, TripViewName, TripViewParameters } from '../types';
 import type { TimelineItem } from '../utils/timelineItems';
 import { TimelineList } from './TimelineList';
 import { TripHeader } from './TripHeader';
-import { BackButton, TripTopBar } from './TripTopBar';
+import { TripTopBar } from './TripTopBar';
 
-interface TripViewProps<TripDay extends Day> extends TimelineProps<TripDay> {
+interface TripViewProps<TripDay extends Day> extends TimelineProps<TripDay>, TripViewParameters {
   trip: TripOverview;
-  view: TripViewName;
   onViewChange: (view: TripViewName) => void;
-  /** The spot that the Map opens on. */
-  focusedSpotId?: string;
   /** Follows the dates on the cover, so its text takes the `onPhoto` colour. */
   subtitle?: ReactNode;
   /** Rendered between the cover and the summary, such as an author or a notice. */
@@ -111,7 +109,7 @@ export function TripView<TripDay extends Day>({
             onSpotPress={(spot) => timelineProps.onSpotPress(spot.id)}
             header={
               <>
-                <BackButton />
+                <FloatingBackButton />
                 <SegmentedControl {...tabProps} style={styles.floatingTabs} />
               </>
             }

@@ -2,21 +2,22 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FloatingBackButton } from '@/shared/components/FloatingBackButton';
 import { Screen } from '@/shared/components/Screen';
 import { Skeleton } from '@/shared/components/Skeleton';
 import { strings } from '@/shared/constants/strings';
 import { sizes, spacing } from '@/shared/constants/theme';
 
 import { THUMBNAIL_SIZE } from './SpotRow';
+import { TopBar } from './TopBar';
 import { COVER_HEIGHT } from './TripHeader';
-import { BackButton, TopBar } from './TripTopBar';
 
 const ROW_COUNT = 3;
 
 export function TripViewSkeleton(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <Screen isFullBleed header={<TopBar leading={<BackButton />} />}>
+    <Screen isFullBleed header={<TopBar leading={<FloatingBackButton />} />}>
       <View accessible aria-label={strings.common.loading} style={styles.container}>
         <Skeleton height={insets.top + COVER_HEIGHT} borderRadius={0} />
         <View style={styles.details}>

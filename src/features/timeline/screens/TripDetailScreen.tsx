@@ -20,17 +20,12 @@ import { TripViewSkeleton } from '../components/TripViewSkeleton';
 import { VisibilityLabel } from '../components/VisibilityLabel';
 import { useMoveSpot } from '../hooks/useMoveSpot';
 import { useSpotSelection } from '../hooks/useSpotSelection';
-import type { TripViewName } from '../types';
+import type { TripViewName, TripViewParameters } from '../types';
 import { listSpotIds } from '../utils/dayOrder';
 
 const detailStrings = strings.trips.detail;
 
-interface ViewParameters {
-  view: TripViewName;
-  focusedSpotId?: string;
-}
-
-interface TripDetailProps extends ViewParameters {
+interface TripDetailProps extends TripViewParameters {
   journal: TripJournal;
 }
 
@@ -100,7 +95,7 @@ function TripDetail({ journal, view, focusedSpotId }: TripDetailProps): ReactNod
   );
 }
 
-interface TripDetailScreenProps extends ViewParameters {
+interface TripDetailScreenProps extends TripViewParameters {
   tripId: string;
 }
 

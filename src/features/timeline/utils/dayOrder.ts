@@ -1,5 +1,6 @@
 import { reorderItems } from 'react-native-reorderable-list';
 
+import { clampValue } from '@/lib/clampValue';
 import type { Day } from '@/lib/journal/types';
 
 export function listSpotIds(spots: { id: string }[]): string[] {
@@ -18,7 +19,7 @@ export function moveSpotInDay<DaySpot extends { id: string }>(
   const day = days.find(({ spots }) => listSpotIds(spots).includes(spotId));
   if (!day) return null;
   const fromIndex = listSpotIds(day.spots).indexOf(spotId);
-  const toIndex = Math.min(Math.max(fromIndex + offset, 0), day.spots.length - 1);
+  const toIndex = clampValue(fromIndex + offset, 0, day.spots.length - 1);
   if (toIndex === fromIndex) return null;
   return { ...day, spots: reorderItems(day.spots, fromIndex, toIndex) };
 }

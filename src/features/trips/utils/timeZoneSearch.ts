@@ -3,7 +3,7 @@ import { rawTimeZones } from '@vvo/tzdb';
 import { normalizeSearchText } from '@/shared/utils/searchText';
 import { formatTimeZone } from '@/shared/utils/dateFormat';
 
-export interface TimeZoneOption {
+interface TimeZoneOption {
   name: string;
   countryName: string;
   mainCities: string[];

@@ -2,13 +2,13 @@ import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getDeviceTimeZone, getZonedDate } from '@/lib/time/timeZones';
 import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
 import { Skeleton } from '@/shared/components/Skeleton';
 import { strings } from '@/shared/constants/strings';
 import { spacing } from '@/shared/constants/theme';
 import { formatDate } from '@/shared/utils/dateFormat';
+import { getDeviceDate } from '@/shared/utils/deviceTime';
 
 import { useQuota } from '../../hooks/useOrders';
 
@@ -35,8 +35,7 @@ export function QuotaRow(): ReactNode {
   }
 
   const { limit, periodDays, remainingCount, nextAvailableAt } = quota;
-  const nextDate =
-    nextAvailableAt && getZonedDate(Date.parse(nextAvailableAt), getDeviceTimeZone());
+  const nextDate = nextAvailableAt && getDeviceDate(Date.parse(nextAvailableAt));
   return (
     <ListRow
       icon={Stamp}

@@ -3,12 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Postcard } from '@/lib/postcards/types';
-import { getDeviceTimeZone, getZonedDate } from '@/lib/time/timeZones';
 import { Card } from '@/shared/components/Card';
 import { Text } from '@/shared/components/Text';
 import { strings } from '@/shared/constants/strings';
 import { spacing } from '@/shared/constants/theme';
 import { formatDate } from '@/shared/utils/dateFormat';
+import { getDeviceDate } from '@/shared/utils/deviceTime';
 
 import { buildOrderCard } from '../../utils/postcardContent';
 import { OrderAction } from './OrderAction';
@@ -16,9 +16,8 @@ import { OrderStatus } from './OrderStatus';
 import { PostcardSummary } from './PostcardSummary';
 
 function formatOrderDate(createdAt: string, nowMs: number): string {
-  const timeZone = getDeviceTimeZone();
-  const date = getZonedDate(Date.parse(createdAt), timeZone);
-  return date === getZonedDate(nowMs, timeZone) ? strings.postcards.list.today : formatDate(date);
+  const date = getDeviceDate(Date.parse(createdAt));
+  return date === getDeviceDate(nowMs) ? strings.postcards.list.today : formatDate(date);
 }
 
 interface OrderCardProps {

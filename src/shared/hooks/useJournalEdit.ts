@@ -3,28 +3,29 @@ import { toast } from 'sonner-native';
 
 import { useUserScope } from '@/lib/session/hooks';
 import type { UserScope } from '@/lib/session/userScope';
-import { useErrorToast } from '@/shared/hooks/useErrorToast';
-import { playSuccessHaptic } from '@/shared/utils/haptics';
 
-interface TimelineEditOptions<Input> {
+import { playSuccessHaptic } from '../utils/haptics';
+import { useErrorToast } from './useErrorToast';
+
+interface JournalEditOptions<Input> {
   save: (scope: UserScope, input: Input) => Promise<void>;
-  successMessage: string;
+  successMessage?: string;
   onSuccess?: () => void;
 }
 
-/** Wraps an edit of several spots in a mutation that tells the user its outcome. */
-export function useTimelineEdit<Input = void>({
+/** Wraps an edit in a mutation that shows its outcome, also after the caller has unmounted. */
+export function useJournalEdit<Input = void>({
   save,
   successMessage,
   onSuccess,
-}: TimelineEditOptions<Input>): UseMutationResult<void, Error, Input> {
+}: JournalEditOptions<Input>): UseMutationResult<void, Error, Input> {
   const scope = useUserScope();
   const showError = useErrorToast();
   return useMutation({
     mutationFn: (input: Input) => save(scope, input),
     onSuccess() {
       playSuccessHaptic();
-      toast.success(successMessage);
+      if (successMessage) toast.success(successMessage);
       onSuccess?.();
     },
     onError: (error) => showError(error),

@@ -1,5 +1,5 @@
-import { AppError } from '@/lib/errors';
-import type { UserScope } from '@/lib/session/userScope';
+import { AppError } from '../errors';
+import type { UserScope } from './userScope';
 
 /** Sends a crash report, unless `error` is expected or only follows from the session's end. */
 export function reportUnexpectedError(scope: UserScope, error: unknown): void {

@@ -1,12 +1,11 @@
 import { Platform } from 'react-native';
 
+import type { PushMessage } from '@/lib/adapters/pushGateway';
+import { readData } from '@/lib/api/client';
+import type { ApiSchemas } from '@/lib/api/types';
+import { generateId } from '@/lib/ids';
+import { getUserStorageKey, type UserScope } from '@/lib/session/userScope';
 import { strings } from '@/shared/constants/strings';
-
-import type { PushMessage } from '../adapters/pushGateway';
-import { readData } from '../api/client';
-import type { ApiSchemas } from '../api/types';
-import { generateId } from '../ids';
-import { getUserStorageKey, type UserScope } from '../session/userScope';
 
 const INSTALLATION_ID_KEY = 'installationId';
 
