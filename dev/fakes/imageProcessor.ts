@@ -7,13 +7,14 @@ import {
 } from '@shopify/react-native-skia';
 
 import type { FileStore } from '@/lib/adapters/fileStore';
-import type { ImageProcessor, ImageSize, ImageTransform } from '@/lib/adapters/imageProcessor';
+import type { ImageProcessor, ImageTransform } from '@/lib/adapters/imageProcessor';
+import type { Size } from '@/lib/shapes';
 
 function encodeJpeg(
   image: SkImage,
   { rotation = 0, ...transform }: ImageTransform,
   quality: number,
-): ImageSize & { bytes: Uint8Array } {
+): Size & { bytes: Uint8Array } {
   const isSideways = rotation % 180 !== 0;
   const rotatedWidth = isSideways ? image.height() : image.width();
   const rotatedHeight = isSideways ? image.width() : image.height();

@@ -15,7 +15,7 @@ const SPOT_INTERVAL_MS = 600_000;
 const CREATED_AT = '2024-06-01T00:00:00.000Z';
 
 /** Returns a uniformly grey baseline JPEG, in which every DCT coefficient is zero. */
-export function buildGreyJpeg({ width, height } = PHOTO_SIZE): Uint8Array<ArrayBuffer> {
+export function buildGrayJpeg({ width, height } = PHOTO_SIZE): Uint8Array<ArrayBuffer> {
   const encodeUint16 = (value: number) => [value >> 8, value & 0xff];
   const buildSegment = (marker: number, payload: number[]) =>
     [0xff, marker].concat(encodeUint16(payload.length + 2), payload);
@@ -35,7 +35,7 @@ export function buildGreyJpeg({ width, height } = PHOTO_SIZE): Uint8Array<ArrayB
 /** Uploads `jpeg` and returns its media key. */
 export async function uploadServerPhoto(
   account: TestAccount,
-  jpeg = buildGreyJpeg(),
+  jpeg = buildGrayJpeg(),
 ): Promise<string> {
   const key = crypto.randomUUID();
   const { error } = await account.api.PUT('/media/{key}', {

@@ -1,11 +1,11 @@
 import piexif from 'piexifjs';
 
-import type { ImageSize } from '@/lib/adapters/imageProcessor';
 import type { Position } from '@/lib/geometry';
+import type { Size } from '@/lib/shapes';
 
 import { buildJpegDataUri } from '../fakes/dataUri';
 import type { FakeLibraryPhoto } from '../fakes/photoLibrary';
-import { buildGreyJpeg } from './serverTrips';
+import { buildGrayJpeg } from './serverTrips';
 
 const { ExifIFD, GPSHelper, GPSIFD, ImageIFD } = piexif;
 
@@ -26,7 +26,7 @@ export interface TestPhotoOptions {
   /** Written as both coordinates in place of `position`. */
   gpsRationals?: number[][];
   orientation?: number;
-  size?: ImageSize;
+  size?: Size;
 }
 
 function omitUndefined(tags: Record<number, unknown>): Record<number, unknown> {
@@ -60,7 +60,7 @@ export function buildExifPayload(options: TestPhotoOptions): string {
 
 /** Returns the data URI of a grey JPEG with an EXIF segment. */
 export function buildExifJpegUri(options: TestPhotoOptions): string {
-  const jpeg = buildGreyJpeg(options.size ?? { width: 64, height: 48 });
+  const jpeg = buildGrayJpeg(options.size ?? { width: 64, height: 48 });
   return piexif.insert(buildExifPayload(options), buildJpegDataUri(jpeg));
 }
 

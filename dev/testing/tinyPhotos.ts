@@ -5,10 +5,10 @@ import { storePhoto } from '@/lib/photos/photoFiles';
 import type { UserScope } from '@/lib/session/userScope';
 
 import { buildJpegDataUri } from '../fakes/dataUri';
-import { buildGreyJpeg } from './serverTrips';
+import { buildGrayJpeg } from './serverTrips';
 
 const PHOTO_SIZE = { width: 8, height: 8 };
-const PHOTO_URI = buildJpegDataUri(buildGreyJpeg(PHOTO_SIZE));
+const PHOTO_URI = buildJpegDataUri(buildGrayJpeg(PHOTO_SIZE));
 
 /** Copies its input, which spares sync tests the cost of decoding and encoding pixels. */
 const copyingImageProcessor: ImageProcessor = {

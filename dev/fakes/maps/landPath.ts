@@ -8,9 +8,9 @@ import {
   getWorldSizePx,
   type MapCamera,
   type Pixel,
-  type Size,
 } from '@/lib/map/projection';
 import { wrapLongitude } from '@/lib/map/routePath';
+import type { Size } from '@/lib/shapes';
 
 const MIN_DETAILED_ZOOM = 4.5;
 const CLIP_MARGIN_PX = 4;

@@ -1,7 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import type { ImageSize } from '@/lib/adapters/imageProcessor';
 import type { EditRecipe } from '@/lib/database/types';
+import type { Size } from '@/lib/shapes';
 
 export type Filter = EditRecipe['filter'];
 export type Rotation = EditRecipe['rotation'];
@@ -16,12 +16,10 @@ export interface Vector {
   y: number;
 }
 
-export type Rectangle = Vector & ImageSize;
-
 /** Reduced copies of the unedited photo. */
 export interface PreviewImages {
   preview: SkImage;
   thumbnail: SkImage;
   /** The size of the source, not of either copy. */
-  size: ImageSize;
+  size: Size;
 }

@@ -13,7 +13,7 @@ export const MAX_POSTAL_CODE_LENGTH = 20;
 const MAX_NAME_LENGTH = 60;
 const MAX_ADDRESS_LINE_LENGTH = 80;
 
-const recipientStrings = strings.postcards.recipient;
+const texts = strings.postcards.recipient;
 
 /** Clears a field that the chosen country does not use. */
 const unusedFieldSchema = z.string().overwrite(() => '');
@@ -32,29 +32,26 @@ function createLineSchema(maxLength: number): z.ZodString {
 }
 
 function createRegionSchema({ label, isRequired }: RegionRules): z.ZodString {
-  return createLineSchema(MAX_NAME_LENGTH).min(
-    isRequired ? 1 : 0,
-    recipientStrings.required(label),
-  );
+  return createLineSchema(MAX_NAME_LENGTH).min(isRequired ? 1 : 0, texts.required(label));
 }
 
 function createPostalCodeSchema(countryCode: string, rules: PostalCodeRules): z.ZodType<string> {
   return z
     .string()
     .trim()
-    .min(1, recipientStrings.required(rules.label))
+    .min(1, texts.required(rules.label))
     .transform((text) => normalizePostalCode(text, countryCode, rules))
-    .pipe(z.string(recipientStrings.postalCodeInvalid(rules.label, rules.examples[0] ?? '')));
+    .pipe(z.string(texts.postalCodeInvalid(rules.label, rules.examples[0] ?? '')));
 }
 
 function createRecipientSchema(rules: AddressRules | undefined): z.ZodType<object> {
-  const cityLabel = rules?.cityLabel ?? recipientStrings.city;
+  const cityLabel = rules?.cityLabel ?? texts.city;
   return z.object({
-    recipientName: createLineSchema(MAX_NAME_LENGTH).min(1, recipientStrings.nameRequired),
-    countryCode: z.string().refine(() => rules !== undefined, recipientStrings.countryRequired),
-    line1: createLineSchema(MAX_ADDRESS_LINE_LENGTH).min(1, recipientStrings.line1Required),
+    recipientName: createLineSchema(MAX_NAME_LENGTH).min(1, texts.nameRequired),
+    countryCode: z.string().refine(() => rules !== undefined, texts.countryRequired),
+    line1: createLineSchema(MAX_ADDRESS_LINE_LENGTH).min(1, texts.line1Required),
     line2: createLineSchema(MAX_ADDRESS_LINE_LENGTH),
-    city: createLineSchema(MAX_NAME_LENGTH).min(1, recipientStrings.required(cityLabel)),
+    city: createLineSchema(MAX_NAME_LENGTH).min(1, texts.required(cityLabel)),
     region: rules?.region ? createRegionSchema(rules.region) : unusedFieldSchema,
     postalCode: rules?.postalCode
       ? createPostalCodeSchema(rules.countryCode, rules.postalCode)

@@ -19,14 +19,3 @@ export type PrintedCard = PostcardContent &
   Pick<Postcard, 'caption' | 'placeName' | 'placeCountryCode' | 'localDate'> & {
     photo: PhotoReference;
   };
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-/** A rectangle in points, from the top left corner of the trimmed card. */
-export interface Box extends Size {
-  x: number;
-  y: number;
-}

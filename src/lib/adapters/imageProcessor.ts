@@ -1,21 +1,18 @@
-export interface ImageSize {
-  width: number;
-  height: number;
-}
+import type { Rectangle, Size } from '../shapes';
 
-export interface ImageFile extends ImageSize {
+export interface ImageFile extends Size {
   uri: string;
 }
 
 /** Applied in the order of the properties. `crop` is in pixels of the rotated image. */
 export interface ImageTransform {
   rotation?: 0 | 90 | 180 | 270;
-  crop?: { x: number; y: number } & ImageSize;
-  resize?: ImageSize;
+  crop?: Rectangle;
+  resize?: Size;
 }
 
 /** A bitmap in memory. The decoder has applied the file's orientation. */
-interface DecodedImage extends ImageSize {
+interface DecodedImage extends Size {
   /** Writes a transformed copy, without metadata, to a temporary file. */
   saveJpeg(transform: ImageTransform, quality: number): Promise<ImageFile>;
   release(): void;

@@ -1,7 +1,8 @@
 import type { ComponentType, ReactNode } from 'react';
 
 import type { Position } from '../geometry';
-import type { MapCamera, Pixel, Size, Viewport } from '../map/projection';
+import type { MapCamera, Pixel, Viewport } from '../map/projection';
+import type { Size } from '../shapes';
 
 export interface MapMarker {
   id: string;

@@ -1,5 +1,6 @@
 import { clampValue } from '../clampValue';
 import type { Position } from '../geometry';
+import type { Size } from '../shapes';
 import { wrapLongitude } from './routePath';
 
 const TILE_SIZE_PX = 256;
@@ -10,11 +11,6 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 export interface Pixel {
   x: number;
   y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
 }
 
 export interface MapCamera {

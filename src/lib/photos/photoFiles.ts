@@ -1,7 +1,7 @@
-import type { ImageSize } from '../adapters/imageProcessor';
 import { addCleanupCandidate } from '../database/mediaRepository';
 import { generateId } from '../ids';
 import { getUserDirectory, type UserScope } from '../session/userScope';
+import type { Size } from '../shapes';
 
 const JPEG_QUALITY = 0.8;
 
@@ -10,7 +10,7 @@ export const MAX_EDGE_PX = { small: 480, medium: 1024, full: 2048 } as const;
 
 export type PhotoSize = keyof typeof MAX_EDGE_PX;
 
-export interface StoredPhoto extends ImageSize {
+export interface StoredPhoto extends Size {
   mediaKey: string;
 }
 
@@ -23,7 +23,7 @@ export function getPhotoPath(userId: string, mediaKey: string, size: PhotoSize):
 }
 
 /** Scales a size down, never up, so that its longest edge is at most `maxEdgePx`. */
-export function limitSize({ width, height }: ImageSize, maxEdgePx: number): ImageSize {
+export function limitSize({ width, height }: Size, maxEdgePx: number): Size {
   const scale = Math.min(1, maxEdgePx / Math.max(width, height));
   return {
     width: Math.max(1, Math.round(width * scale)),

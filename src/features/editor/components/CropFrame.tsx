@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import type { Rectangle } from '@/lib/shapes';
 import { useColors } from '@/shared/theme/ThemeContext';
 
-import type { Rectangle } from '../types';
 import { getHandlePoint, HANDLE_DIRECTIONS, type HandleName } from '../utils/cropGeometry';
 
 const HANDLE_LENGTH = 20;

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import {
   Gesture,
   GestureDetector,
@@ -7,11 +7,13 @@ import {
   type PanGestureHandlerEventPayload,
 } from 'react-native-gesture-handler';
 
+import type { Rectangle } from '@/lib/shapes';
 import { strings } from '@/shared/constants/strings';
 import { sizes } from '@/shared/constants/theme';
 import { playSelectionHaptic } from '@/shared/utils/haptics';
+import { getRectangleStyle } from '@/shared/utils/rectangleStyle';
 
-import type { Crop, Rectangle, Vector } from '../types';
+import type { Crop, Vector } from '../types';
 import {
   getCropRectangle,
   getHandlePoint,
@@ -26,10 +28,6 @@ import { CropFrame } from './CropFrame';
 const ALL_HANDLES = Object.keys(HANDLE_DIRECTIONS) as HandleName[];
 const STEP_FRACTION = 0.05;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-function getPositionStyle({ x, y, width, height }: Rectangle): ViewStyle {
-  return { position: 'absolute', left: x, top: y, width, height };
-}
 
 function getTouchTarget({ x, y }: Vector): Rectangle {
   const size = sizes.touchTarget;
@@ -78,7 +76,7 @@ export function CropOverlay({
     <>
       <CropFrame frame={frame} photoBounds={photoBounds} handles={handles} />
       <GestureDetector gesture={createDragGesture('frame', (offset) => moveCrop(crop, offset))}>
-        <View style={getPositionStyle(frame)} />
+        <View style={getRectangleStyle(frame)} />
       </GestureDetector>
       {handles.map((handle) => (
         <GestureDetector
@@ -94,7 +92,7 @@ export function CropOverlay({
             aria-valuetext={strings.editor.cropSize(crop.w, crop.h)}
             accessibilityActions={STEP_ACTIONS}
             onAccessibilityAction={({ nativeEvent }) => stepHandle(handle, nativeEvent.actionName)}
-            style={getPositionStyle(getTouchTarget(getHandlePoint(frame, handle)))}
+            style={getRectangleStyle(getTouchTarget(getHandlePoint(frame, handle)))}
           />
         </GestureDetector>
       ))}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '@/shared/components/ErrorState';
 import { Skeleton } from '@/shared/components/Skeleton';
-import { strings } from '@/shared/constants/strings';
+import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
 import { sizes, spacing } from '@/shared/constants/theme';
 
 import { EditorFrame, type EditorFrameProps } from './EditorFrame';
@@ -30,9 +30,9 @@ export function EditorPlaceholder({
   }
   return (
     <EditorFrame {...frameProps} footer={<Skeleton height={sizes.button} />}>
-      <View accessible role="progressbar" aria-label={strings.common.loading} style={styles.stage}>
+      <SkeletonGroup style={styles.stage}>
         <Skeleton height={260} borderRadius={0} />
-      </View>
+      </SkeletonGroup>
       <View style={styles.thumbnails}>
         {FILTERS.map((filter) => (
           <Skeleton key={filter} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />

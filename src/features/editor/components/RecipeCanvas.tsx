@@ -11,8 +11,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { EditRecipe } from '@/lib/database/types';
+import type { Rectangle } from '@/lib/shapes';
 
-import type { Rectangle } from '../types';
 import { buildColorMatrix } from '../utils/colorMatrix';
 import { rotateSize } from '../utils/cropGeometry';
 

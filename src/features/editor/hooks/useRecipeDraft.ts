@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { ImageSize } from '@/lib/adapters/imageProcessor';
 import type { EditRecipe } from '@/lib/database/types';
+import type { Size } from '@/lib/shapes';
 
 import type { Rotation } from '../types';
 import { ASPECT_PRESETS, type AspectPreset } from '../utils/aspectPresets';
@@ -21,7 +21,7 @@ interface RecipeDraft {
 }
 
 /** Holds the edit in progress of a photo of `size`. It starts from the unedited original. */
-export function useRecipeDraft(size: ImageSize): RecipeDraft {
+export function useRecipeDraft(size: Size): RecipeDraft {
   const [recipe, setRecipe] = useState(IDENTITY_RECIPE);
   const [aspect, setAspect] = useState<AspectPreset>('free');
   const [isComparing, setIsComparing] = useState(false);

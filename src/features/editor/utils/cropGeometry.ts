@@ -1,7 +1,7 @@
-import type { ImageSize } from '@/lib/adapters/imageProcessor';
 import { clampValue } from '@/lib/clampValue';
+import type { Rectangle, Size } from '@/lib/shapes';
 
-import type { Crop, Rectangle, Rotation, Vector } from '../types';
+import type { Crop, Rotation, Vector } from '../types';
 
 export const FULL_CROP: Crop = { x: 0, y: 0, w: 1, h: 1 };
 
@@ -32,7 +32,7 @@ export function isCornerHandle(handle: HandleName): boolean {
   return x !== 0 && y !== 0;
 }
 
-export function rotateSize({ width, height }: ImageSize, rotation: Rotation): ImageSize {
+export function rotateSize({ width, height }: Size, rotation: Rotation): Size {
   return rotation % 180 === 0 ? { width, height } : { width: height, height: width };
 }
 
@@ -42,7 +42,7 @@ export function rotateCrop({ x, y, w, h }: Crop): Crop {
 }
 
 /** Returns the largest centred crop of `size` whose width over height is `aspectRatio`. */
-export function buildCenteredCrop(size: ImageSize, aspectRatio: number): Crop {
+export function buildCenteredCrop(size: Size, aspectRatio: number): Crop {
   const relativeRatio = aspectRatio / (size.width / size.height);
   const w = Math.min(1, relativeRatio);
   const h = Math.min(1, 1 / relativeRatio);
@@ -99,7 +99,7 @@ export function getCropRectangle(crop: Crop, bounds: Rectangle): Rectangle {
 }
 
 /** Returns `crop` in whole pixels that lie inside `size`, as the native croppers require. */
-export function getPixelCrop(crop: Crop, { width, height }: ImageSize): Rectangle {
+export function getPixelCrop(crop: Crop, { width, height }: Size): Rectangle {
   const x = Math.min(Math.round(crop.x * width), width - 1);
   const y = Math.min(Math.round(crop.y * height), height - 1);
   return {
@@ -111,7 +111,7 @@ export function getPixelCrop(crop: Crop, { width, height }: ImageSize): Rectangl
 }
 
 /** Centres `size` in `container` at the largest scale that leaves `margin` on every side. */
-export function fitRectangle(size: ImageSize, container: ImageSize, margin: number): Rectangle {
+export function fitRectangle(size: Size, container: Size, margin: number): Rectangle {
   const scale = Math.min(
     (container.width - 2 * margin) / size.width,
     (container.height - 2 * margin) / size.height,

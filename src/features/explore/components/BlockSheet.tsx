@@ -8,7 +8,7 @@ import { useErrorToast } from '@/shared/hooks/useErrorToast';
 import { useBlockUser } from '../hooks/useModeration';
 import type { Author } from '../types';
 
-const blockingStrings = strings.explore.blocking;
+const texts = strings.explore.blocking;
 
 interface BlockSheetProps {
   author: Author;
@@ -21,16 +21,16 @@ export function BlockSheet({ author, onBlocked, onClose }: BlockSheetProps): Rea
   const showError = useErrorToast();
 
   function handleBlocked(): void {
-    toast.success(blockingStrings.done(author.displayName));
+    toast.success(texts.done(author.displayName));
     onClose();
     onBlocked?.();
   }
 
   return (
     <ConfirmSheet
-      title={blockingStrings.title(author.displayName)}
-      message={blockingStrings.message}
-      confirmLabel={blockingStrings.confirm}
+      title={texts.title(author.displayName)}
+      message={texts.message}
+      confirmLabel={texts.confirm}
       isDestructive
       isBusy={blockUser.isPending}
       onConfirm={() =>

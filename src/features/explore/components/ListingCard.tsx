@@ -18,13 +18,13 @@ import type { TripListing } from '../types';
 import { formatRoute } from '../utils/routeFormat';
 import { COLLAGE_HEIGHT, PhotoCollage } from './PhotoCollage';
 
-const savingStrings = strings.explore.saving;
+const texts = strings.explore.saving;
 
 function showUndoToast(onUndo: () => void): void {
   showActionToast({
     icon: Bookmark,
-    message: savingStrings.removed,
-    action: { label: savingStrings.undo, onPress: onUndo },
+    message: texts.removed,
+    action: { label: texts.undo, onPress: onUndo },
   });
 }
 
@@ -45,8 +45,8 @@ function SaveToggle({ trip }: ListingCardProps): ReactNode {
 
   return (
     <Touchable
-      aria-label={isSaved ? savingStrings.unsaveTrip(title) : savingStrings.saveTrip(title)}
-      aria-valuetext={savingStrings.count(saveCount)}
+      aria-label={isSaved ? texts.unsaveTrip(title) : texts.saveTrip(title)}
+      aria-valuetext={texts.count(saveCount)}
       onPress={handlePress}
       style={styles.saveToggle}
     >

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/shared/components/Card';
 import { Skeleton } from '@/shared/components/Skeleton';
-import { strings } from '@/shared/constants/strings';
+import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
 import { spacing } from '@/shared/constants/theme';
 
 import { COLLAGE_HEIGHT } from './PhotoCollage';
@@ -12,7 +12,7 @@ const CARD_COUNT = 3;
 
 export function ListingSkeleton(): ReactNode {
   return (
-    <View accessible aria-label={strings.common.loading} style={styles.list}>
+    <SkeletonGroup style={styles.list}>
       {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index} style={styles.card}>
           <Skeleton height={COLLAGE_HEIGHT} borderRadius={0} />
@@ -23,7 +23,7 @@ export function ListingSkeleton(): ReactNode {
           </View>
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -16,8 +16,8 @@ import { useReportTrip } from '../hooks/useModeration';
 import { MAX_REPORT_DETAILS_LENGTH, reportFormSchema } from '../schema';
 import type { ReportFormValues, ReportReason } from '../types';
 
-const reportStrings = strings.explore.report;
-const REASONS = Object.keys(reportStrings.reasons) as ReportReason[];
+const texts = strings.explore.report;
+const REASONS = Object.keys(texts.reasons) as ReportReason[];
 const validateForm = createFormValidator(reportFormSchema);
 
 interface ReportSheetProps {
@@ -36,7 +36,7 @@ function DetailsSheet({
   const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
 
   function handleSent(): void {
-    toast.success(reportStrings.done);
+    toast.success(texts.done);
     onClose();
   }
 
@@ -52,7 +52,7 @@ function DetailsSheet({
 
   return (
     <>
-      <BottomSheet title={reportStrings.reasons[reason]} onClose={requestClose}>
+      <BottomSheet title={texts.reasons[reason]} onClose={requestClose}>
         <Formik
           innerRef={formRef}
           initialValues={{ details: '' }}
@@ -63,12 +63,12 @@ function DetailsSheet({
             <>
               <FormTextField
                 name="details"
-                label={reportStrings.detailsLabel}
-                hint={reportStrings.detailsHint}
+                label={texts.detailsLabel}
+                hint={texts.detailsHint}
                 characterLimit={MAX_REPORT_DETAILS_LENGTH}
                 multiline
               />
-              <Button label={reportStrings.submit} isBusy={isSubmitting} onPress={submitForm} />
+              <Button label={texts.submit} isBusy={isSubmitting} onPress={submitForm} />
             </>
           )}
         </Formik>
@@ -86,14 +86,10 @@ export function ReportSheet({ shareSlug, onClose }: ReportSheetProps): ReactNode
   if (reason) return <DetailsSheet shareSlug={shareSlug} reason={reason} onClose={onClose} />;
 
   return (
-    <BottomSheet title={reportStrings.title} onClose={onClose}>
+    <BottomSheet title={texts.title} onClose={onClose}>
       <ListSection>
         {REASONS.map((option) => (
-          <ListRow
-            key={option}
-            label={reportStrings.reasons[option]}
-            onPress={() => setReason(option)}
-          />
+          <ListRow key={option} label={texts.reasons[option]} onPress={() => setReason(option)} />
         ))}
       </ListSection>
     </BottomSheet>

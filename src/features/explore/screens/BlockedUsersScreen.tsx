@@ -1,6 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/shared/components/Card';
@@ -9,6 +9,7 @@ import { ErrorState } from '@/shared/components/ErrorState';
 import { NavigationBar } from '@/shared/components/NavigationBar';
 import { Screen } from '@/shared/components/Screen';
 import { Skeleton } from '@/shared/components/Skeleton';
+import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
 import { strings } from '@/shared/constants/strings';
 import { radius, sizes, spacing } from '@/shared/constants/theme';
 import { usePullToRefresh } from '@/shared/hooks/usePullToRefresh';
@@ -29,10 +30,10 @@ export function BlockedUsersScreen(): ReactNode {
     if (users) return <EmptyState icon={Ban} title={emptyTitle} message={emptyMessage} />;
     if (error) return <ErrorState error={error} onRetry={refetch} />;
     return (
-      <View accessible aria-label={strings.common.loading} style={styles.skeleton}>
+      <SkeletonGroup style={styles.skeleton}>
         <Skeleton height={ROW_HEIGHT} borderRadius={radius.card} />
         <Skeleton height={ROW_HEIGHT} borderRadius={radius.card} />
-      </View>
+      </SkeletonGroup>
     );
   }
 

@@ -23,14 +23,14 @@ import { PublicTripPlaceholder } from '../components/PublicTripPlaceholder';
 import { usePublicTrip, useThumbnailPrefetch } from '../hooks/usePublicTrip';
 import type { Author, PublicTrip } from '../types';
 
-const tripStrings = strings.explore.trip;
+const texts = strings.explore.trip;
 
 function AuthorLink({ author }: { author: Author }): ReactNode {
   return (
     <Touchable role="link" onPress={() => router.push(`/u/${author.handle}`)}>
       <AuthorSummary
         author={author}
-        caption={tripStrings.seeAuthorTrips}
+        caption={texts.seeAuthorTrips}
         trailing={<Icon icon={ChevronRight} size={18} />}
       />
     </Touchable>
@@ -38,8 +38,8 @@ function AuthorLink({ author }: { author: Author }): ReactNode {
 }
 
 function OwnTripBanner({ tripId }: { tripId: string }): ReactNode {
-  const action = { label: tripStrings.editOwnTrip, onPress: () => router.push(`/trips/${tripId}`) };
-  return <Banner icon={Eye} message={tripStrings.ownTrip} action={action} />;
+  const action = { label: texts.editOwnTrip, onPress: () => router.push(`/trips/${tripId}`) };
+  return <Banner icon={Eye} message={texts.ownTrip} action={action} />;
 }
 
 interface PublicTripViewProps extends TripViewParameters {
@@ -78,11 +78,7 @@ function PublicTripView({ trip, query, ...viewParameters }: PublicTripViewProps)
         </>
       }
       emptyState={
-        <EmptyState
-          icon={Images}
-          title={tripStrings.emptyTitle}
-          message={tripStrings.emptyMessage}
-        />
+        <EmptyState icon={Images} title={texts.emptyTitle} message={texts.emptyMessage} />
       }
       renderDaySummary={(day) => <DayRoute day={day} />}
       headerButtons={!isOwnTrip && <ModerationMenuButton trip={trip} />}

@@ -15,11 +15,11 @@ import { useLibraryAccess } from '../hooks/useLibraryAccess';
 import { useLibraryScan } from '../hooks/useLibraryScan';
 import { useTripDates } from '../hooks/useTripDates';
 
-interface LibraryScanProps {
+interface ScanOutcomeProps {
   isAccessLimited: boolean;
 }
 
-function LibraryScan({ isAccessLimited }: LibraryScanProps): ReactNode {
+function ScanOutcome({ isAccessLimited }: ScanOutcomeProps): ReactNode {
   const { scan, progress } = useLibraryScan(isAccessLimited);
   const tripDates = useTripDates();
   const firstPullStatus = useFirstPullStatus();
@@ -51,7 +51,7 @@ export function FindTripsScreen(): ReactNode {
   return (
     <Screen header={<NavigationBar title={strings.findTrips.title} />}>
       <LibraryPermissionGate>
-        <LibraryScan isAccessLimited={accessStatus === 'limited'} />
+        <ScanOutcome isAccessLimited={accessStatus === 'limited'} />
       </LibraryPermissionGate>
     </Screen>
   );

@@ -20,14 +20,14 @@ async function sampleRoll(assets, options = {}) {
   return { sampledAssets, readCount };
 }
 
-function summariseTrips(assets) {
+function summarizeTrips(assets) {
   return detectTrips(assets).map((trip) => [trip.assets[0].id, trip.assets.length, trip.timeZone]);
 }
 
 test('the sample gives the same trips as all 50,000 positions', async () => {
   const { sampledAssets } = await sampleRoll(largeRoll);
 
-  expect(summariseTrips(sampledAssets)).toEqual(summariseTrips(largeRoll));
+  expect(summarizeTrips(sampledAssets)).toEqual(summarizeTrips(largeRoll));
 });
 
 test('reads fewer than 4,000 of 50,000 positions', async () => {

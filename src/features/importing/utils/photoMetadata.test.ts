@@ -1,4 +1,4 @@
-import { buildGreyJpeg } from '@dev/testing/serverTrips';
+import { buildGrayJpeg } from '@dev/testing/serverTrips';
 import { buildExifJpegUri } from '@dev/testing/testPhotos';
 
 import { getPhotoTime, readPhotoMetadata } from './photoMetadata';
@@ -57,7 +57,7 @@ test.each([
 });
 
 test('a JPEG without EXIF has no metadata', () => {
-  const metadata = readPhotoMetadata(buildGreyJpeg());
+  const metadata = readPhotoMetadata(buildGrayJpeg());
 
   expect(metadata).toEqual({ clockTimeMs: null, utcOffsetMinutes: null, position: null });
 });

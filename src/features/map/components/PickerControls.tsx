@@ -35,7 +35,7 @@ interface PickerControlsProps {
 export function PickerControls({ camera, onChange }: PickerControlsProps): ReactNode {
   const styles = useStyles();
   const { minZoom } = useAdapters().maps;
-  const labels = strings.map.picker;
+  const texts = strings.map.picker;
 
   function changeZoom(step: number): void {
     onChange({ ...camera, zoom: clampValue(camera.zoom + step, minZoom, BUILDING_ZOOM) });
@@ -48,7 +48,7 @@ export function PickerControls({ camera, onChange }: PickerControlsProps): React
           <IconButton
             key={direction}
             icon={icon}
-            label={labels[direction]}
+            label={texts[direction]}
             onPress={() => onChange({ ...camera, center: getPositionAtOffset(camera, offset) })}
           />
         ))}
@@ -56,13 +56,13 @@ export function PickerControls({ camera, onChange }: PickerControlsProps): React
       <View style={styles.group}>
         <IconButton
           icon={Minus}
-          label={labels.zoomOut}
+          label={texts.zoomOut}
           disabled={camera.zoom <= minZoom}
           onPress={() => changeZoom(-ZOOM_STEP)}
         />
         <IconButton
           icon={Plus}
-          label={labels.zoomIn}
+          label={texts.zoomIn}
           disabled={camera.zoom >= BUILDING_ZOOM}
           onPress={() => changeZoom(ZOOM_STEP)}
         />

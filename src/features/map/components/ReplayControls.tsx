@@ -23,12 +23,12 @@ interface ReplayControlsProps {
 
 export function ReplayControls({ replay, stopIndex, stopCount }: ReplayControlsProps): ReactNode {
   const colors = useColors();
-  const labels = strings.map.replay;
+  const texts = strings.map.replay;
   const isAtEnd = stopIndex === stopCount - 1;
-  const pauseButton = { icon: Pause, label: labels.pause, onPress: replay.pause };
+  const pauseButton = { icon: Pause, label: texts.pause, onPress: replay.pause };
   const playButton = isAtEnd
-    ? { icon: RotateCcw, label: labels.restart, onPress: replay.play }
-    : { icon: Play, label: labels.play, onPress: replay.play };
+    ? { icon: RotateCcw, label: texts.restart, onPress: replay.play }
+    : { icon: Play, label: texts.play, onPress: replay.play };
 
   function seekStop(index: number): void {
     if (index === stopIndex) return;
@@ -41,13 +41,13 @@ export function ReplayControls({ replay, stopIndex, stopCount }: ReplayControlsP
       <IconButton variant="accent" {...(replay.isPlaying ? pauseButton : playButton)} />
       <IconButton
         icon={ChevronLeft}
-        label={labels.previous}
+        label={texts.previous}
         disabled={stopIndex === 0}
         onPress={() => seekStop(stopIndex - 1)}
       />
       {/* Values start at 1, because Slider treats a value of 0 as absent. */}
       <Slider
-        accessibilityLabel={labels.scrubber}
+        accessibilityLabel={texts.scrubber}
         minimumValue={1}
         maximumValue={stopCount}
         step={1}
@@ -62,7 +62,7 @@ export function ReplayControls({ replay, stopIndex, stopCount }: ReplayControlsP
       />
       <IconButton
         icon={ChevronRight}
-        label={labels.next}
+        label={texts.next}
         disabled={isAtEnd}
         onPress={() => seekStop(stopIndex + 1)}
       />

@@ -13,7 +13,7 @@ import { buildMarkerContent } from './PhotoMarker';
 import { ThemedMapView } from './ThemedMapView';
 
 const LINE_WIDTH_PX = 3;
-const UNTRAVELLED_ALPHA_HEX = '4D';
+const UNTRAVELED_ALPHA_HEX = '4D';
 
 type Overlays = Pick<MapViewProps, 'markers' | 'polylines'>;
 
@@ -41,7 +41,7 @@ export function RouteCanvas<Stop extends RouteStop>({
   const legProgress = useLegProgress(replayIndex);
   // These keep their identity while legProgress renders this component on every frame.
   const routePath = useMemo(() => buildRoutePath(stops), [stops]);
-  const travelledPath = useMemo(
+  const traveledPath = useMemo(
     () => buildRoutePath(stops.slice(0, replayIndex ?? 0)),
     [stops, replayIndex],
   );
@@ -81,8 +81,8 @@ export function RouteCanvas<Stop extends RouteStop>({
     return {
       markers: [marker],
       polylines: [
-        buildLine('route', routePath, accent + UNTRAVELLED_ALPHA_HEX),
-        buildLine('travelled', travelledPath),
+        buildLine('route', routePath, accent + UNTRAVELED_ALPHA_HEX),
+        buildLine('travelled', traveledPath),
         buildLine('leg', buildRoutePath([previousStop, position])),
       ],
     };

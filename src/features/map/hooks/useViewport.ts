@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
-import type { Size, Viewport } from '@/lib/map/projection';
+import type { Viewport } from '@/lib/map/projection';
+import type { Size } from '@/lib/shapes';
 
 type LayoutHandler = (event: LayoutChangeEvent) => void;
 

@@ -3,9 +3,9 @@ import {
   getOffsetFromCenter,
   type MapCamera,
   type Pixel,
-  type Size,
   type Viewport,
 } from '@/lib/map/projection';
+import type { Size } from '@/lib/shapes';
 
 import {
   MARKER_LABEL_GAP_PX,

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { ErrorState } from '@/shared/components/ErrorState';
 import { NavigationBar } from '@/shared/components/NavigationBar';
 import { Screen } from '@/shared/components/Screen';
 import { Skeleton } from '@/shared/components/Skeleton';
-import { strings } from '@/shared/constants/strings';
+import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
 
 import { useCardScale } from '../hooks/useCardScale';
 import { cardGeometry } from '../utils/cardGeometry';
@@ -23,9 +22,9 @@ export function LoadingScreen({ error, onRetry }: LoadingScreenProps): ReactNode
       {error ? (
         <ErrorState error={error} onRetry={onRetry} />
       ) : (
-        <View accessible aria-label={strings.common.loading}>
+        <SkeletonGroup>
           <Skeleton height={cardHeight} />
-        </View>
+        </SkeletonGroup>
       )}
     </Screen>
   );

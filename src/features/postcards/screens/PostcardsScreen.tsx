@@ -23,7 +23,7 @@ import { useOrders } from '../hooks/useOrders';
 import { useNotificationPermissionPrompt } from '../hooks/usePostcardNotifications';
 import { isInProgress } from '../utils/orderStatus';
 
-const listStrings = strings.postcards.list;
+const texts = strings.postcards.list;
 
 /** The Postcards tab: the phone's drafts, then the server's orders. */
 export function PostcardsScreen(): ReactNode {
@@ -64,11 +64,11 @@ export function PostcardsScreen(): ReactNode {
         <View style={styles.banner}>
           {isOnline ? (
             <Banner
-              message={listStrings.loadFailed}
+              message={texts.loadFailed}
               action={{ label: strings.common.tryAgain, onPress: refetch }}
             />
           ) : (
-            <Banner icon={WifiOff} message={listStrings.offline} />
+            <Banner icon={WifiOff} message={texts.offline} />
           )}
         </View>
       )}

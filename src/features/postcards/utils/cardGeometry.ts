@@ -1,8 +1,7 @@
-import type { ViewStyle } from 'react-native';
-
 // The print template reads the same file, which keeps the preview and the printed card alike.
+import type { Size } from '@/lib/shapes';
+
 import cardGeometry from '../../../../server/src/waypost/postcards/card_geometry.json';
-import type { Box, Size } from '../types';
 
 export { cardGeometry };
 
@@ -11,10 +10,6 @@ export interface CoverLayout extends Size {
   focusField: 'focusX' | 'focusY';
   /** The length that is cropped on that axis. */
   overflow: number;
-}
-
-export function getBoxStyle({ x, y, width, height }: Box): ViewStyle {
-  return { position: 'absolute', left: x, top: y, width, height };
 }
 
 /** Scales `photo` to the smallest size that covers `box`. */

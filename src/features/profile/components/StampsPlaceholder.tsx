@@ -9,6 +9,7 @@ import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { Skeleton } from '@/shared/components/Skeleton';
+import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
 import { strings } from '@/shared/constants/strings';
 import { radius, spacing } from '@/shared/constants/theme';
 
@@ -36,7 +37,7 @@ export function StampsPlaceholder({
       <Skeleton height={stampSize} width={stampSize} borderRadius={radius.pill} />
     );
     return (
-      <View accessible aria-label={strings.common.loading} style={styles.inset}>
+      <SkeletonGroup style={styles.inset}>
         <Skeleton height={CARD_HEIGHT} borderRadius={radius.card} />
         <Skeleton height={28} width={96} />
         <View style={styles.stampRow}>
@@ -44,7 +45,7 @@ export function StampsPlaceholder({
           {stampSkeleton}
           {stampSkeleton}
         </View>
-      </View>
+      </SkeletonGroup>
     );
   }
   if (hasFirstPullFailed) {

@@ -12,7 +12,7 @@ import { spacing } from '@/shared/constants/theme';
 
 import { useHomeAreaOffer } from '../hooks/useHomeAreaOffer';
 
-const homeAreaStrings = strings.sharing.homeArea;
+const texts = strings.sharing.homeArea;
 
 /** Renders nothing once the user has set a home area, declined to, or shared a link. */
 export function HomeAreaOffer(): ReactNode {
@@ -23,17 +23,17 @@ export function HomeAreaOffer(): ReactNode {
     <Card style={styles.card}>
       <Icon icon={House} color="accent" />
       <View style={styles.content}>
-        <Text variant="label">{homeAreaStrings.title}</Text>
+        <Text variant="label">{texts.title}</Text>
         <Text variant="caption" color="textSecondary">
-          {homeAreaStrings.offer}
+          {texts.offer}
         </Text>
         <View style={styles.actions}>
           <Button
             variant="link"
-            label={homeAreaStrings.accept}
+            label={texts.accept}
             onPress={() => router.push('/settings/home-area')}
           />
-          <Button variant="link" label={homeAreaStrings.decline} onPress={dismissOffer} />
+          <Button variant="link" label={texts.decline} onPress={dismissOffer} />
         </View>
       </View>
     </Card>

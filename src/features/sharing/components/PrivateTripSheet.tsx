@@ -10,7 +10,7 @@ import { useIsOnline } from '@/shared/hooks/useIsOnline';
 
 import { HomeAreaOffer } from './HomeAreaOffer';
 
-const promptStrings = strings.sharing.privatePrompt;
+const texts = strings.sharing.privatePrompt;
 
 interface PrivateTripSheetProps {
   isBusy: boolean;
@@ -21,19 +21,14 @@ interface PrivateTripSheetProps {
 export function PrivateTripSheet({ isBusy, onConfirm, onClose }: PrivateTripSheetProps): ReactNode {
   const isOnline = useIsOnline();
   return (
-    <BottomSheet title={promptStrings.title} onClose={onClose}>
-      <Text color="textSecondary">{promptStrings.message}</Text>
+    <BottomSheet title={texts.title} onClose={onClose}>
+      <Text color="textSecondary">{texts.message}</Text>
       {isOnline ? (
         <HomeAreaOffer />
       ) : (
         <Banner icon={WifiOff} message={strings.sharing.link.offline} />
       )}
-      <Button
-        label={promptStrings.confirm}
-        disabled={!isOnline}
-        isBusy={isBusy}
-        onPress={onConfirm}
-      />
+      <Button label={texts.confirm} disabled={!isOnline} isBusy={isBusy} onPress={onConfirm} />
       <Button label={strings.common.cancel} variant="secondary" onPress={onClose} />
     </BottomSheet>
   );

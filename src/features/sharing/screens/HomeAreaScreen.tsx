@@ -25,7 +25,7 @@ import { HomeAreaIllustration } from '../components/HomeAreaIllustration';
 import { ProgressNotice } from '../components/ProgressNotice';
 import { useHomeAreaOffer } from '../hooks/useHomeAreaOffer';
 
-const homeAreaStrings = strings.sharing.homeArea;
+const texts = strings.sharing.homeArea;
 
 interface HomeAreaChange {
   homeArea: Position | null;
@@ -38,15 +38,15 @@ export function HomeAreaScreen(): ReactNode {
   const showError = useErrorToast();
   const { dismissOffer } = useHomeAreaOffer();
   const [unconfirmedChange, setUnconfirmedChange] = useState<HomeAreaChange | null>(null);
-  const { title, message, choicesLabel } = hasHomeArea ? homeAreaStrings.on : homeAreaStrings.off;
-  const confirmation = unconfirmedChange?.homeArea ? homeAreaStrings.move : homeAreaStrings.removal;
+  const { title, message, choicesLabel } = hasHomeArea ? texts.on : texts.off;
+  const confirmation = unconfirmedChange?.homeArea ? texts.move : texts.removal;
 
   function applyChange(change: HomeAreaChange): void {
     setUnconfirmedChange(null);
     updateProfile.mutateAsync(change).then(() => {
       dismissOffer();
       playSuccessHaptic();
-      if (change.homeArea) toast.success(homeAreaStrings.saved);
+      if (change.homeArea) toast.success(texts.saved);
     }, showError);
   }
 
@@ -57,20 +57,20 @@ export function HomeAreaScreen(): ReactNode {
   }
 
   function renderChoices(): ReactNode {
-    if (!isOnline) return <Banner icon={WifiOff} message={homeAreaStrings.offline} />;
-    if (updateProfile.isPending) return <ProgressNotice message={homeAreaStrings.saving} />;
+    if (!isOnline) return <Banner icon={WifiOff} message={texts.offline} />;
+    if (updateProfile.isPending) return <ProgressNotice message={texts.saving} />;
     return <LocationChoices onSelect={requestChange} />;
   }
 
   return (
-    <Screen isScrollable header={<NavigationBar title={homeAreaStrings.title} />}>
+    <Screen isScrollable header={<NavigationBar title={texts.title} />}>
       <HomeAreaIllustration isHidden={hasHomeArea} />
       <View style={styles.intro}>
         <Text role="heading" variant="title">
           {title}
         </Text>
         <Text color="textSecondary">{message}</Text>
-        <Text color="textSecondary">{homeAreaStrings.note}</Text>
+        <Text color="textSecondary">{texts.note}</Text>
       </View>
       <Card style={styles.choices}>
         <Text variant="label">{choicesLabel}</Text>
@@ -80,7 +80,7 @@ export function HomeAreaScreen(): ReactNode {
         <Card>
           <ListRow
             icon={Eye}
-            label={homeAreaStrings.removal.action}
+            label={texts.removal.action}
             isDestructive
             onPress={() => requestChange(null)}
           />

@@ -14,7 +14,7 @@ import { useDevicePosition } from '../hooks/useDevicePosition';
 import { useNearbyPlaceName } from '../hooks/useNearbyPlaceName';
 import type { NearbyPosition } from '../types';
 
-const locationStrings = strings.spots.location;
+const texts = strings.spots.location;
 
 interface NearbyChipProps {
   position: NearbyPosition;
@@ -23,7 +23,7 @@ interface NearbyChipProps {
 
 function NearbyChip({ position, onSelect }: NearbyChipProps): ReactNode {
   const placeName = useNearbyPlaceName(position);
-  const label = placeName ? locationStrings.near(placeName) : locationStrings.nearUnnamed;
+  const label = placeName ? texts.near(placeName) : texts.nearUnnamed;
   return <Chip label={label} onPress={() => onSelect(position)} />;
 }
 
@@ -64,26 +64,26 @@ export function LocationChoices({
       <View style={styles.chips}>
         {nearbyPosition && <NearbyChip position={nearbyPosition} onSelect={selectPosition} />}
         <Chip
-          label={isLocating ? locationStrings.locating : locationStrings.here}
+          label={isLocating ? texts.locating : texts.here}
           disabled={isLocating}
           onPress={() => devicePosition.start(selectPosition)}
         />
-        <Chip label={locationStrings.pickOnMap} onPress={() => setIsMapOpen(true)} />
-        {onSkip && <Chip label={locationStrings.skip} onPress={skipLocation} />}
+        <Chip label={texts.pickOnMap} onPress={() => setIsMapOpen(true)} />
+        {onSkip && <Chip label={texts.skip} onPress={skipLocation} />}
       </View>
       {devicePosition.status === 'denied' && (
         <Banner
           icon={LocateOff}
-          message={locationStrings.permissionDenied}
-          action={{ label: locationStrings.openSettings, onPress: openSettings }}
+          message={texts.permissionDenied}
+          action={{ label: texts.openSettings, onPress: openSettings }}
         />
       )}
       {devicePosition.status === 'unavailable' && (
-        <Banner icon={LocateOff} message={locationStrings.unavailable} />
+        <Banner icon={LocateOff} message={texts.unavailable} />
       )}
       {isMapOpen && (
         <PositionPickerSheet
-          title={locationStrings.prompt}
+          title={texts.prompt}
           initialPosition={initialPosition ?? nearbyPosition ?? undefined}
           onSelect={selectPosition}
           onClose={() => setIsMapOpen(false)}

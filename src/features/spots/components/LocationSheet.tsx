@@ -9,7 +9,7 @@ import { strings } from '@/shared/constants/strings';
 
 import { LocationChoices, type LocationChoicesProps } from './LocationChoices';
 
-const locationStrings = strings.spots.location;
+const texts = strings.spots.location;
 
 interface LocationSheetProps extends LocationChoicesProps {
   title?: string;
@@ -20,8 +20,8 @@ interface LocationSheetProps extends LocationChoicesProps {
 
 /** LocationChoices in a sheet. The caller closes it after a choice. */
 export function LocationSheet({
-  title = locationStrings.title,
-  message = locationStrings.prompt,
+  title = texts.title,
+  message = texts.prompt,
   onRemove,
   onClose,
   ...choicesProps
@@ -32,12 +32,7 @@ export function LocationSheet({
       <LocationChoices {...choicesProps} />
       {onRemove && (
         <Card>
-          <ListRow
-            icon={MapPinOff}
-            label={locationStrings.remove}
-            isDestructive
-            onPress={onRemove}
-          />
+          <ListRow icon={MapPinOff} label={texts.remove} isDestructive onPress={onRemove} />
         </Card>
       )}
     </BottomSheet>

@@ -3,9 +3,9 @@ import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } 
 import { StyleSheet, View } from 'react-native';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
-import type { ImageSize } from '@/lib/adapters/imageProcessor';
 import type { JournalSpot } from '@/lib/journal/types';
 import { getDisplayedMediaKey } from '@/lib/photos/photoSources';
+import type { Size } from '@/lib/shapes';
 import { Banner } from '@/shared/components/Banner';
 import { Photo } from '@/shared/components/Photo';
 import { strings } from '@/shared/constants/strings';
@@ -23,7 +23,7 @@ function getItemKey(spot: JournalSpot): string {
 interface SpotGalleryProps {
   spots: JournalSpot[];
   currentSpot: JournalSpot;
-  size: ImageSize;
+  size: Size;
   contentFit: 'cover' | 'contain';
   onIndexChange: (index: number) => void;
   onTap: () => void;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Screen } from '@/shared/components/Screen';
 import { Skeleton } from '@/shared/components/Skeleton';
-import { strings } from '@/shared/constants/strings';
+import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
 import { radius, sizes, spacing } from '@/shared/constants/theme';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 import { goBack } from '@/shared/utils/navigation';
@@ -19,17 +19,12 @@ export function SpotViewerSkeleton(): ReactNode {
       <View style={[styles.photo, { height }]}>
         <ViewerHeader onBack={goBack} />
       </View>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={strings.common.loading}
-        style={styles.details}
-      >
+      <SkeletonGroup style={styles.details}>
         <Skeleton height={16} width={48} />
         <Skeleton height={28} width="60%" />
         <Skeleton height={16} />
         <Skeleton height={2 * sizes.button} borderRadius={radius.card} />
-      </View>
+      </SkeletonGroup>
     </Screen>
   );
 }

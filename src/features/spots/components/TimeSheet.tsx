@@ -21,7 +21,7 @@ import { formatDate, formatTime, formatTimeZone, formatUtcOffset } from '@/share
 const MIN_CLOCK_TIME_MS = Date.UTC(1900, 0, 1);
 const MAX_CLOCK_TIME_MS = Date.UTC(2100, 11, 31);
 
-const timeStrings = strings.spots.time;
+const texts = strings.spots.time;
 
 type PickerRowProps = Pick<DateTimeInputProps, 'mode' | 'clockTimeMs' | 'onChange'>;
 
@@ -29,7 +29,7 @@ function PickerRow({ mode, clockTimeMs, onChange }: PickerRowProps): ReactNode {
   const { DateTimeInput } = useAdapters().dateTimePicker;
   const colors = useColors();
   const colorScheme = useThemeScheme();
-  const label = timeStrings.labels[mode];
+  const label = texts.labels[mode];
   const valueText = mode === 'date' ? formatDate(clockTimeMs) : formatTime(clockTimeMs);
   return (
     <ListRow
@@ -90,20 +90,20 @@ export function TimeSheet({ time, tripTimeZone, onSave, onClose }: TimeSheetProp
   }
 
   return (
-    <BottomSheet title={timeStrings.title} onClose={onClose}>
-      <FieldFrame hint={timeStrings.hint}>
+    <BottomSheet title={texts.title} onClose={onClose}>
+      <FieldFrame hint={texts.hint}>
         <ListSection>
           <PickerRow mode="date" clockTimeMs={clockTimeMs} onChange={setClockTimeMs} />
           <PickerRow mode="time" clockTimeMs={clockTimeMs} onChange={setClockTimeMs} />
         </ListSection>
       </FieldFrame>
       {tripTimeZone !== undefined && ownOffset !== null && (
-        <FieldFrame label={timeStrings.zoneLabel}>
+        <FieldFrame label={texts.zoneLabel}>
           <SegmentedControl
             segmentRole="radio"
             labels={{
               own: formatUtcOffset(ownOffset),
-              trip: timeStrings.tripZone(formatTimeZone(tripTimeZone)),
+              trip: texts.tripZone(formatTimeZone(tripTimeZone)),
             }}
             value={zone}
             onChange={setZone}

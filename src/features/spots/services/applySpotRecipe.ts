@@ -1,12 +1,12 @@
 import { storeEditedPhoto } from '@/features/editor';
-import type { ImageSize } from '@/lib/adapters/imageProcessor';
 import type { EditRecipe, Spot } from '@/lib/database/types';
 import { type SpotChanges, updateSpots } from '@/lib/journal/spotEdits';
 import { requireDiskSpace } from '@/lib/photos/diskSpace';
 import { ensurePhotoFile } from '@/lib/photos/photoTransfers';
 import type { UserScope } from '@/lib/session/userScope';
+import type { Size } from '@/lib/shapes';
 
-async function readImageSize(scope: UserScope, uri: string): Promise<ImageSize> {
+async function readImageSize(scope: UserScope, uri: string): Promise<Size> {
   const image = await scope.adapters.imageProcessor.decodeImage(uri);
   const { width, height } = image;
   image.release();

@@ -8,19 +8,19 @@ import { useJournalEdit } from '@/shared/hooks/useJournalEdit';
 import type { SelectionSheetProps } from '../types';
 import { listSpotIds } from '../utils/dayOrder';
 
-const deletionStrings = strings.trips.spotDeletion;
+const texts = strings.trips.spotDeletion;
 
 export function DeleteSpotsSheet({ spots, onSaved, onClose }: SelectionSheetProps): ReactNode {
   const deletion = useJournalEdit({
     save: deleteSpots,
-    successMessage: deletionStrings.done(spots.length),
+    successMessage: texts.done(spots.length),
     onSuccess: onSaved,
   });
   return (
     <ConfirmSheet
-      title={deletionStrings.title(spots.length)}
-      message={deletionStrings.message}
-      confirmLabel={deletionStrings.confirm(spots.length)}
+      title={texts.title(spots.length)}
+      message={texts.message}
+      confirmLabel={texts.confirm(spots.length)}
       isDestructive
       isBusy={deletion.isPending}
       onConfirm={() => deletion.mutate(listSpotIds(spots))}

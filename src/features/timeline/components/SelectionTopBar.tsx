@@ -7,7 +7,7 @@ import { strings } from '@/shared/constants/strings';
 
 import { TopBar } from './TopBar';
 
-const selectionStrings = strings.trips.selection;
+const texts = strings.trips.selection;
 
 interface SelectionTopBarProps {
   selectedCount: number;
@@ -24,16 +24,12 @@ export function SelectionTopBar({
 }: SelectionTopBarProps): ReactNode {
   return (
     <TopBar
-      title={selectedCount === 0 ? selectionStrings.start : selectionStrings.count(selectedCount)}
-      leading={
-        <IconButton icon={X} label={selectionStrings.end} variant="floating" onPress={onClose} />
-      }
+      title={selectedCount === 0 ? texts.start : texts.count(selectedCount)}
+      leading={<IconButton icon={X} label={texts.end} variant="floating" onPress={onClose} />}
     >
       <Button
         variant="link"
-        label={
-          selectedCount === spotCount ? selectionStrings.deselectAll : selectionStrings.selectAll
-        }
+        label={selectedCount === spotCount ? texts.deselectAll : texts.selectAll}
         onPress={onToggleAll}
       />
     </TopBar>

@@ -22,7 +22,7 @@ import type { SelectionSheetProps } from '../types';
 import { listSpotIds } from '../utils/dayOrder';
 import { formatTimeShift, shiftSpotTime } from '../utils/timeShift';
 
-const shiftStrings = strings.trips.timeShift;
+const texts = strings.trips.timeShift;
 
 /** Shifts every selected spot by one duration: whole hours, or the first spot's exact error. */
 export function ShiftTimeSheet({
@@ -36,7 +36,7 @@ export function ShiftTimeSheet({
   const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
   const shiftTimes = useJournalEdit({
     save: (scope) => shiftSpotTimes(scope, listSpotIds(spots), shiftMs, timeZone),
-    successMessage: shiftStrings.done(spots.length, formatTimeShift(shiftMs)),
+    successMessage: texts.done(spots.length, formatTimeShift(shiftMs)),
     onSuccess: onSaved,
   });
   const [firstSpot] = spots;
@@ -61,12 +61,12 @@ export function ShiftTimeSheet({
     );
   }
   return (
-    <BottomSheet title={shiftStrings.title} onClose={onClose}>
-      <Text color="textSecondary">{shiftStrings.message}</Text>
+    <BottomSheet title={texts.title} onClose={onClose}>
+      <Text color="textSecondary">{texts.message}</Text>
       <View style={styles.stepper}>
         <IconButton
           icon={Minus}
-          label={shiftStrings.subtractHour}
+          label={texts.subtractHour}
           variant="outlined"
           onPress={() => setShiftMs(shiftMs - HOUR_MS)}
         />
@@ -75,24 +75,24 @@ export function ShiftTimeSheet({
         </Text>
         <IconButton
           icon={Plus}
-          label={shiftStrings.addHour}
+          label={texts.addHour}
           variant="outlined"
           onPress={() => setShiftMs(shiftMs + HOUR_MS)}
         />
       </View>
-      <ListSection title={shiftStrings.previewTitle(spots.length)}>
+      <ListSection title={texts.previewTitle(spots.length)}>
         <ListRow
           label={formatSpotTime(shiftedTime, timeZone, formatDateTime)}
           description={
             shiftMs === 0
-              ? shiftStrings.exactTime
-              : shiftStrings.previousTime(formatSpotTime(firstSpot, timeZone, formatDateTime))
+              ? texts.exactTime
+              : texts.previousTime(formatSpotTime(firstSpot, timeZone, formatDateTime))
           }
           onPress={() => setIsTimeSheetOpen(true)}
         />
       </ListSection>
       <Button
-        label={shiftStrings.confirm(spots.length)}
+        label={texts.confirm(spots.length)}
         disabled={shiftMs === 0}
         isBusy={shiftTimes.isPending}
         onPress={() => shiftTimes.mutate()}

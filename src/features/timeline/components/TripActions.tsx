@@ -12,7 +12,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { strings } from '@/shared/constants/strings';
 import { spacing } from '@/shared/constants/theme';
 
-const detailStrings = strings.trips.detail;
+const texts = strings.trips.detail;
 
 interface TripActionsProps {
   trip: Trip;
@@ -24,19 +24,19 @@ export function TripActions({ trip }: TripActionsProps): ReactNode {
     <View style={styles.row}>
       <Button
         icon={Plus}
-        label={detailStrings.addSpot}
+        label={texts.addSpot}
         onPress={() => router.push(`/trips/${trip.id}/add`)}
         style={styles.mainAction}
       />
       <Button
         icon={Share}
-        label={detailStrings.share}
+        label={texts.share}
         variant="secondary"
         onPress={() => setIsShareSheetOpen(true)}
       />
       <IconButton
         icon={Mail}
-        label={detailStrings.postcard}
+        label={texts.postcard}
         variant="outlined"
         onPress={() => router.push(`/postcards/new?tripId=${trip.id}`)}
       />

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FloatingBackButton } from '@/shared/components/FloatingBackButton';
 import { Screen } from '@/shared/components/Screen';
 import { Skeleton } from '@/shared/components/Skeleton';
-import { strings } from '@/shared/constants/strings';
+import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
 import { sizes, spacing } from '@/shared/constants/theme';
 
 import { THUMBNAIL_SIZE } from './SpotRow';
@@ -18,7 +18,7 @@ export function TripViewSkeleton(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Screen isFullBleed header={<TopBar leading={<FloatingBackButton />} />}>
-      <View accessible aria-label={strings.common.loading} style={styles.container}>
+      <SkeletonGroup style={styles.container}>
         <Skeleton height={insets.top + COVER_HEIGHT} borderRadius={0} />
         <View style={styles.details}>
           <Skeleton height={sizes.touchTarget} />
@@ -35,7 +35,7 @@ export function TripViewSkeleton(): ReactNode {
             </View>
           ))}
         </View>
-      </View>
+      </SkeletonGroup>
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ import { useSpotSelection } from '../hooks/useSpotSelection';
 import type { TripViewName, TripViewParameters } from '../types';
 import { listSpotIds } from '../utils/dayOrder';
 
-const detailStrings = strings.trips.detail;
+const texts = strings.trips.detail;
 
 interface TripDetailProps extends TripViewParameters {
   journal: TripJournal;
@@ -60,10 +60,10 @@ function TripDetail({ journal, view, focusedSpotId }: TripDetailProps): ReactNod
       subtitle={<VisibilityLabel visibility={trip.visibility} />}
       intro={
         trip.unpublishedAt !== null && (
-          <Banner icon={EyeOff} color="warning" message={detailStrings.unpublished} />
+          <Banner icon={EyeOff} color="warning" message={texts.unpublished} />
         )
       }
-      emptyState={<EmptyState icon={ImagePlus} {...detailStrings.empty} />}
+      emptyState={<EmptyState icon={ImagePlus} {...texts.empty} />}
       renderDaySummary={(day) => <ManualOrderNotice day={day} />}
       renderDayAccessory={(day) =>
         selectedIds && <DayCheckbox day={day} selectedIds={selectedIds} onToggle={toggleSpots} />

@@ -2,7 +2,7 @@ import { buildSpotTime, getClockTimeMs, type SpotTime } from '@/lib/time/spotTim
 import { DAY_MS, getOffsetMinutes, HOUR_MS, MINUTE_MS } from '@/lib/time/timeZones';
 import { strings } from '@/shared/constants/strings';
 
-const shiftStrings = strings.trips.timeShift;
+const texts = strings.trips.timeShift;
 
 /**
  * Adds `shiftMs` to the clock time. A camera that recorded its home offset has the right instant,
@@ -17,18 +17,18 @@ export function shiftSpotTime(time: SpotTime, shiftMs: number, tripTimeZone: str
 
 /** 1 day 2 hours later */
 export function formatTimeShift(shiftMs: number): string {
-  if (shiftMs === 0) return shiftStrings.none;
+  if (shiftMs === 0) return texts.none;
   const durationMs = Math.abs(shiftMs);
   const duration = [
     { count: Math.floor(durationMs / DAY_MS), formatCount: strings.journal.dayCount },
-    { count: Math.floor((durationMs % DAY_MS) / HOUR_MS), formatCount: shiftStrings.hourCount },
+    { count: Math.floor((durationMs % DAY_MS) / HOUR_MS), formatCount: texts.hourCount },
     {
       count: Math.floor((durationMs % HOUR_MS) / MINUTE_MS),
-      formatCount: shiftStrings.minuteCount,
+      formatCount: texts.minuteCount,
     },
   ]
     .filter(({ count }) => count > 0)
     .map(({ count, formatCount }) => formatCount(count))
     .join(' ');
-  return shiftMs > 0 ? shiftStrings.later(duration) : shiftStrings.earlier(duration);
+  return shiftMs > 0 ? texts.later(duration) : texts.earlier(duration);
 }

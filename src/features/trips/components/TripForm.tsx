@@ -24,7 +24,7 @@ import { tripFormSchema } from '../schema';
 import type { TripFormResult, TripFormValues } from '../types';
 import { TimeZoneSheet } from './TimeZoneSheet';
 
-const formStrings = strings.trips.form;
+const texts = strings.trips.form;
 
 interface TripFormProps {
   title: string;
@@ -66,28 +66,25 @@ export function TripForm({ title, initialValues, onSave, children }: TripFormPro
         isScrollable
         header={<NavigationBar title={title} leading="close" />}
         footer={
-          <Button label={formStrings.submit} isBusy={form.isSubmitting} onPress={form.submitForm} />
+          <Button label={texts.submit} isBusy={form.isSubmitting} onPress={form.submitForm} />
         }
       >
         <FormTextField
           name="title"
-          label={formStrings.titleLabel}
-          placeholder={formStrings.titlePlaceholder}
+          label={texts.titleLabel}
+          placeholder={texts.titlePlaceholder}
           characterLimit={MAX_TITLE_LENGTH}
           autoCapitalize="words"
           autoFocus={initialValues.title === ''}
         />
         <FormTextField
           name="summary"
-          label={formStrings.summaryLabel}
-          placeholder={formStrings.summaryPlaceholder}
+          label={texts.summaryLabel}
+          placeholder={texts.summaryPlaceholder}
           characterLimit={MAX_SUMMARY_LENGTH}
           multiline
         />
-        <FieldFrame
-          label={formStrings.visibilityLabel}
-          hint={formStrings.visibilityHints[visibility]}
-        >
+        <FieldFrame label={texts.visibilityLabel} hint={texts.visibilityHints[visibility]}>
           <SegmentedControl
             segmentRole="radio"
             labels={strings.journal.visibility}
@@ -96,12 +93,12 @@ export function TripForm({ title, initialValues, onSave, children }: TripFormPro
           />
         </FieldFrame>
         {visibility !== 'private' && <HomeAreaOffer />}
-        <FieldFrame label={formStrings.timeZoneLabel} hint={formStrings.timeZoneHint}>
+        <FieldFrame label={texts.timeZoneLabel} hint={texts.timeZoneHint}>
           <Card>
             <ListRow
               icon={Globe}
-              label={formStrings.timeZoneValue(formatTimeZone(timeZone))}
-              value={formStrings.changeTimeZone}
+              label={texts.timeZoneValue(formatTimeZone(timeZone))}
+              value={texts.changeTimeZone}
               onPress={() => setIsTimeZoneSheetOpen(true)}
             />
           </Card>

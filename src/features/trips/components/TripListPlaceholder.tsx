@@ -11,6 +11,7 @@ import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { Skeleton } from '@/shared/components/Skeleton';
+import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
 import { strings } from '@/shared/constants/strings';
 import { radius, spacing } from '@/shared/constants/theme';
 
@@ -24,10 +25,10 @@ export function TripListPlaceholder(): ReactNode {
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (isFetching || firstPullStatus === 'pending') {
     return (
-      <View accessible aria-label={strings.common.loading} style={styles.inset}>
+      <SkeletonGroup style={styles.inset}>
         <Skeleton height={FEATURED_CARD_HEIGHT} borderRadius={radius.card} />
         <Skeleton height={CARD_HEIGHT} borderRadius={radius.card} />
-      </View>
+      </SkeletonGroup>
     );
   }
   return (

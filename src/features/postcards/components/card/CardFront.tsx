@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { strings } from '@/shared/constants/strings';
+import { getRectangleStyle } from '@/shared/utils/rectangleStyle';
 
 import type { PrintedCard } from '../../types';
-import { cardGeometry, getBoxStyle } from '../../utils/cardGeometry';
+import { cardGeometry } from '../../utils/cardGeometry';
 import { CardPaper } from './CardPaper';
 import { CardPhoto } from './CardPhoto';
 import { FittedText } from './FittedText';
@@ -24,7 +25,7 @@ export function CardFront({ card, scale, children }: CardFrontProps): ReactNode 
         accessible
         role="img"
         aria-label={strings.postcards.preview.frontLabel}
-        style={[getBoxStyle(front.photoBoxes[card.layout]), styles.photoBox]}
+        style={[getRectangleStyle(front.photoBoxes[card.layout]), styles.photoBox]}
       >
         {children ?? <CardPhoto card={card} size="full" />}
       </View>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Size } from '../../types';
+import type { Size } from '@/lib/shapes';
+
 import { cardGeometry } from '../../utils/cardGeometry';
 
 const CORNER_RADIUS = 3;

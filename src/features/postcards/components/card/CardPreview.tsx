@@ -11,7 +11,7 @@ import type { PrintedCard } from '../../types';
 import { CardBack } from './CardBack';
 import { CardFront } from './CardFront';
 
-const previewStrings = strings.postcards.preview;
+const texts = strings.postcards.preview;
 
 interface CardPreviewProps {
   card: PrintedCard;
@@ -26,18 +26,18 @@ export function CardPreview({ card, ref }: CardPreviewProps): ReactNode {
     <View ref={ref} collapsable={false} style={styles.preview}>
       <View style={styles.side}>
         <Text variant="caption" color="textSecondary">
-          {previewStrings.front}
+          {texts.front}
         </Text>
         <CardFront card={card} scale={scale} />
       </View>
       <View style={styles.side}>
         <Text variant="caption" color="textSecondary">
-          {previewStrings.back}
+          {texts.back}
         </Text>
         <CardBack card={card} scale={scale} />
       </View>
       <Text variant="caption" color="textSecondary" align="center">
-        {previewStrings.printNote}
+        {texts.printNote}
       </Text>
     </View>
   );

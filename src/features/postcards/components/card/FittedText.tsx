@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, Text, View } from 'react-native';
 
+import type { Rectangle } from '@/lib/shapes';
 import { fonts } from '@/shared/constants/theme';
+import { getRectangleStyle } from '@/shared/utils/rectangleStyle';
 
-import type { Box } from '../../types';
-import { cardGeometry, getBoxStyle } from '../../utils/cardGeometry';
+import { cardGeometry } from '../../utils/cardGeometry';
 import { isRightToLeft } from '../../utils/cardText';
 
 const { fontSizeStep, textStyles } = cardGeometry;
@@ -19,7 +20,7 @@ const VARIANTS = {
 interface FittedTextProps {
   text: string;
   variant: keyof typeof VARIANTS;
-  box: Box;
+  box: Rectangle;
 }
 
 interface TextLinesProps extends FittedTextProps {
@@ -84,7 +85,7 @@ export function FittedText(props: FittedTextProps): ReactNode {
   const [fontSize, setFontSize] = useState<number | null>(null);
   const { justifyContent } = VARIANTS[variant];
   return (
-    <View style={[getBoxStyle(box), { justifyContent, opacity: fontSize === null ? 0 : 1 }]}>
+    <View style={[getRectangleStyle(box), { justifyContent, opacity: fontSize === null ? 0 : 1 }]}>
       <TextLines {...props} fontSize={fontSize ?? textStyles[variant].maxFontSize} />
       <FontSizeProbe key={`${box.width}/${text}`} {...props} onFit={setFontSize} />
     </View>

@@ -15,11 +15,11 @@ import { listCountryChoices, listRegionChoices } from '../../utils/choices';
 import { applyPostalCodeMask, isNumericMask } from '../../utils/postalCodes';
 import { ChoiceField } from './ChoiceField';
 
-const labels = strings.postcards.recipient;
+const texts = strings.postcards.recipient;
 const PROPER_NOUN_PROPS = { autoCapitalize: 'words', autoCorrect: false } as const;
 
 function getRegionLabel({ label, isRequired }: RegionRules): string {
-  return isRequired ? label : labels.optionalLabel(label);
+  return isRequired ? label : texts.optionalLabel(label);
 }
 
 interface AddressFieldsProps {
@@ -29,7 +29,7 @@ interface AddressFieldsProps {
 /** The fields that addresses have in the chosen country. */
 export function AddressFields({ countries }: AddressFieldsProps): ReactNode {
   const { values, setValues, setFieldValue } = useFormikContext<PostcardContent>();
-  const { cityLabel = labels.city, region, postalCode } = useCountryRules(values.countryCode) ?? {};
+  const { cityLabel = texts.city, region, postalCode } = useCountryRules(values.countryCode) ?? {};
   const isRegionFreeText = region?.choices.length === 0;
   const getInputProps = useInputFocus([
     'recipientName',
@@ -45,19 +45,19 @@ export function AddressFields({ countries }: AddressFieldsProps): ReactNode {
       <FormTextField
         {...getInputProps('recipientName')}
         {...PROPER_NOUN_PROPS}
-        label={labels.name}
+        label={texts.name}
       />
       <ChoiceField
         name="countryCode"
-        label={labels.country}
+        label={texts.country}
         choices={listCountryChoices(countries)}
         onChange={(countryCode) => void setValues({ ...values, countryCode, region: '' })}
       />
-      <FormTextField {...getInputProps('line1')} {...PROPER_NOUN_PROPS} label={labels.line1} />
+      <FormTextField {...getInputProps('line1')} {...PROPER_NOUN_PROPS} label={texts.line1} />
       <FormTextField
         {...getInputProps('line2')}
         {...PROPER_NOUN_PROPS}
-        label={labels.optionalLabel(labels.line2)}
+        label={texts.optionalLabel(texts.line2)}
       />
       <FormTextField {...getInputProps('city')} {...PROPER_NOUN_PROPS} label={cityLabel} />
       <View style={styles.row}>
@@ -84,7 +84,7 @@ export function AddressFields({ countries }: AddressFieldsProps): ReactNode {
             <FormTextField
               {...getInputProps('postalCode')}
               label={postalCode.label}
-              placeholder={labels.example(postalCode.examples[0] ?? '')}
+              placeholder={texts.example(postalCode.examples[0] ?? '')}
               keyboardType={isNumericMask(postalCode.mask) ? 'number-pad' : 'default'}
               autoCapitalize="characters"
               autoCorrect={false}

@@ -1,18 +1,21 @@
 import { useField, useFormikContext } from 'formik';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 
-import { BottomSheet } from '@/shared/components/BottomSheet';
+import { EmptyState } from '@/shared/components/EmptyState';
 import { FieldFrame } from '@/shared/components/FieldFrame';
 import { Icon } from '@/shared/components/Icon';
+import { OptionSearchSheet } from '@/shared/components/OptionSearchSheet';
 import { Text } from '@/shared/components/Text';
 import { Touchable } from '@/shared/components/Touchable';
 import { strings } from '@/shared/constants/strings';
 import { radius, sizes, spacing } from '@/shared/constants/theme';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 
-import type { Choice } from '../../utils/choices';
-import { ChoiceList } from './ChoiceList';
+import { type Choice, searchChoices } from '../../utils/choices';
+
+const texts = strings.postcards.recipient;
 
 interface ChoiceFieldProps {
   name: string;
@@ -28,7 +31,7 @@ export function ChoiceField({ name, label, choices, onChange }: ChoiceFieldProps
   const error = useFormikContext().submitCount > 0 ? meta.error : undefined;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedChoice = choices.find((choice) => choice.value === value);
-  const valueText = selectedChoice?.name ?? strings.postcards.recipient.choose;
+  const valueText = selectedChoice?.name ?? texts.choose;
 
   function selectValue(selectedValue: string): void {
     if (selectedValue !== value) onChange(selectedValue);
@@ -48,9 +51,19 @@ export function ChoiceField({ name, label, choices, onChange }: ChoiceFieldProps
         <Icon icon={ChevronDown} color="textSecondary" />
       </Touchable>
       {isSheetOpen && (
-        <BottomSheet title={label} isFullHeight onClose={() => setIsSheetOpen(false)}>
-          <ChoiceList choices={choices} selectedValue={value} onSelect={selectValue} />
-        </BottomSheet>
+        <OptionSearchSheet
+          title={label}
+          searchLabel={texts.search}
+          searchOptions={(query) => searchChoices(choices, query)}
+          getValue={(choice) => choice.value}
+          getRowTexts={(choice) => ({ label: choice.name })}
+          emptyState={
+            <EmptyState icon={Search} title={texts.noMatchTitle} message={texts.noMatchMessage} />
+          }
+          selectedValue={value}
+          onSelect={selectValue}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </FieldFrame>
   );

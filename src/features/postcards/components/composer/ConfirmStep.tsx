@@ -25,7 +25,7 @@ import { findSendBlocker } from '../../utils/sendBlocker';
 import { CardStack } from '../card/CardStack';
 import { QuotaRow } from './QuotaRow';
 
-const confirmStrings = strings.postcards.confirm;
+const texts = strings.postcards.confirm;
 
 interface ConfirmStepProps {
   card: PrintedCard;
@@ -38,10 +38,10 @@ export function ConfirmStep({ card }: ConfirmStepProps): ReactNode {
       <CardStack card={card} maxWindowHeightFraction={0.28} />
       <View style={styles.heading}>
         <Text role="heading" variant="headline" align="center">
-          {confirmStrings.title}
+          {texts.title}
         </Text>
         <Text color="textSecondary" align="center">
-          {confirmStrings.cancelNote}
+          {texts.cancelNote}
         </Text>
       </View>
       <ListSection>
@@ -77,7 +77,7 @@ export function ConfirmFooter({ draftId, spot, rejection }: ConfirmFooterProps):
         <Banner icon={CircleAlert} color="error" message={getRejectionMessage(rejection)} />
       )}
       <Button
-        label={confirmStrings.submit}
+        label={texts.submit}
         disabled={blocker !== null || quota?.remainingCount === 0}
         isBusy={isPending}
         onPress={() => confirmDraft(values)}

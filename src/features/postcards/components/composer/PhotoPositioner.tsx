@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Size } from '@/lib/shapes';
 import { Chip } from '@/shared/components/Chip';
 import { Photo } from '@/shared/components/Photo';
 import { Text } from '@/shared/components/Text';
@@ -17,7 +18,7 @@ import { spacing } from '@/shared/constants/theme';
 import { playSelectionHaptic } from '@/shared/utils/haptics';
 
 import { useCardScale } from '../../hooks/useCardScale';
-import type { PrintedCard, Size } from '../../types';
+import type { PrintedCard } from '../../types';
 import { cardGeometry, type CoverLayout, getCoverLayout } from '../../utils/cardGeometry';
 import { CardFront } from '../card/CardFront';
 

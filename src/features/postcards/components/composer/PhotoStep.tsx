@@ -20,7 +20,7 @@ import { buildPhotoFields } from '../../utils/postcardContent';
 import { PhotoPositioner } from './PhotoPositioner';
 import { SpotPicker } from './SpotPicker';
 
-const photoStrings = strings.postcards.photo;
+const texts = strings.postcards.photo;
 
 interface ChangePhotoButtonProps {
   variant: ButtonProps['variant'];
@@ -41,7 +41,7 @@ function ChangePhotoButton({ variant, initialTripId }: ChangePhotoButtonProps): 
       <Button
         variant={variant}
         icon={Images}
-        label={photoStrings.change}
+        label={texts.change}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
@@ -61,11 +61,7 @@ function ChangePhotoButton({ variant, initialTripId }: ChangePhotoButtonProps): 
 export function DeletedPhotoNotice(): ReactNode {
   return (
     <Screen isScrollable header={<NavigationBar leading="close" />}>
-      <EmptyState
-        icon={ImageOff}
-        title={photoStrings.deletedTitle}
-        message={photoStrings.deletedMessage}
-      >
+      <EmptyState icon={ImageOff} title={texts.deletedTitle} message={texts.deletedMessage}>
         <ChangePhotoButton variant="primary" />
       </EmptyState>
     </Screen>
@@ -85,13 +81,13 @@ export function PhotoStep({ card, spot }: PhotoStepProps): ReactNode {
       <View style={styles.controls}>
         <SegmentedControl
           segmentRole="radio"
-          labels={photoStrings.layouts}
+          labels={texts.layouts}
           value={card.layout}
           onChange={(layout) => void setFieldValue('layout', layout)}
         />
         <SegmentedControl
           segmentRole="radio"
-          labels={photoStrings.orientations}
+          labels={texts.orientations}
           value={card.orientation}
           onChange={(orientation) => void setFieldValue('orientation', orientation)}
         />

@@ -1,10 +1,11 @@
 import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
 import { Skeleton } from '@/shared/components/Skeleton';
+import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
 import { strings } from '@/shared/constants/strings';
 import { spacing } from '@/shared/constants/theme';
 import { formatDate } from '@/shared/utils/dateFormat';
@@ -12,23 +13,23 @@ import { getDeviceDate } from '@/shared/utils/deviceTime';
 
 import { useQuota } from '../../hooks/useOrders';
 
-const confirmStrings = strings.postcards.confirm;
+const texts = strings.postcards.confirm;
 
 /** Says how many postcards the user has left. */
 export function QuotaRow(): ReactNode {
   const { data: quota, isPending, refetch } = useQuota();
   if (isPending) {
     return (
-      <View accessible aria-label={strings.common.loading} style={styles.skeleton}>
+      <SkeletonGroup style={styles.skeleton}>
         <Skeleton height={spacing.xl} width="60%" />
-      </View>
+      </SkeletonGroup>
     );
   }
   if (!quota) {
     return (
       <ListRow
         icon={Stamp}
-        label={confirmStrings.quotaUnavailable}
+        label={texts.quotaUnavailable}
         trailing={<Button variant="link" label={strings.common.tryAgain} onPress={refetch} />}
       />
     );
@@ -39,13 +40,9 @@ export function QuotaRow(): ReactNode {
   return (
     <ListRow
       icon={Stamp}
-      label={
-        remainingCount > 0 ? confirmStrings.remaining(remainingCount) : confirmStrings.noneRemaining
-      }
+      label={remainingCount > 0 ? texts.remaining(remainingCount) : texts.noneRemaining}
       description={
-        nextDate
-          ? confirmStrings.nextAvailable(formatDate(nextDate))
-          : confirmStrings.allowance(limit, periodDays)
+        nextDate ? texts.nextAvailable(formatDate(nextDate)) : texts.allowance(limit, periodDays)
       }
     />
   );

@@ -1,12 +1,13 @@
 import { useFormikContext } from 'formik';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { PostcardContent } from '@/lib/postcards/types';
 import { Chip } from '@/shared/components/Chip';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { FieldFrame } from '@/shared/components/FieldFrame';
 import { Skeleton } from '@/shared/components/Skeleton';
+import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
 import { strings } from '@/shared/constants/strings';
 import { sizes, spacing } from '@/shared/constants/theme';
 
@@ -43,11 +44,11 @@ export function RecipientStep(): ReactNode {
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (!countries) {
     return (
-      <View accessible aria-label={strings.common.loading} style={styles.skeleton}>
+      <SkeletonGroup style={styles.skeleton}>
         {Array.from({ length: SKELETON_FIELD_COUNT }, (_, index) => (
           <Skeleton key={index} height={sizes.button} />
         ))}
-      </View>
+      </SkeletonGroup>
     );
   }
   return (

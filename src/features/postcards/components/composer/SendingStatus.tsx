@@ -24,7 +24,7 @@ import { buildDraftCard } from '../../utils/postcardContent';
 import { CardPostmark } from '../card/CardPostmark';
 import { CardStack } from '../card/CardStack';
 
-const sendingStrings = strings.postcards.sending;
+const texts = strings.postcards.sending;
 
 const STAMP_ANIMATION = new Keyframe({
   0: { opacity: 0, transform: [{ scale: 2.4 }] },
@@ -47,7 +47,7 @@ function SendingProgress({ draftId }: SendingProgressProps): ReactNode {
   return (
     <>
       <Text color="textSecondary" align="center">
-        {isDelayed ? sendingStrings.delayedMessage : sendingStrings.message}
+        {isDelayed ? texts.delayedMessage : texts.message}
       </Text>
       {isDelayed ? (
         <Button
@@ -84,7 +84,7 @@ export function SendingStatus({ draftId, content, isSent }: SendingStatusProps):
       header={<NavigationBar leading="close" />}
       footer={
         <Button
-          label={sendingStrings.showOrders}
+          label={texts.showOrders}
           variant={isSent ? 'primary' : 'secondary'}
           onPress={() => router.dismissTo('/postcards')}
         />
@@ -103,11 +103,11 @@ export function SendingStatus({ draftId, content, isSent }: SendingStatusProps):
         )}
         <View aria-live="polite" style={styles.texts}>
           <Text role="heading" variant="display" align="center">
-            {isSent ? sendingStrings.sentTitle : sendingStrings.title}
+            {isSent ? texts.sentTitle : texts.title}
           </Text>
           {isSent ? (
             <Text color="textSecondary" align="center">
-              {sendingStrings.sentMessage(content.recipientName)}
+              {texts.sentMessage(content.recipientName)}
             </Text>
           ) : (
             <SendingProgress draftId={draftId} />

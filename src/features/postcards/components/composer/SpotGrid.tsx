@@ -10,6 +10,7 @@ import { Banner } from '@/shared/components/Banner';
 import { ErrorState } from '@/shared/components/ErrorState';
 import { Photo } from '@/shared/components/Photo';
 import { Skeleton } from '@/shared/components/Skeleton';
+import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
 import { Touchable } from '@/shared/components/Touchable';
 import { strings } from '@/shared/constants/strings';
 import { radius, spacing } from '@/shared/constants/theme';
@@ -19,7 +20,7 @@ const COLUMN_COUNT = 3;
 const SKELETON_TILE_COUNT = 9;
 const TILE_GAP = spacing.sm;
 
-const pickerStrings = strings.postcards.picker;
+const texts = strings.postcards.picker;
 
 function useTileSize(): number {
   const gridWidth = useWindowDimensions().width - 2 * spacing.screen;
@@ -29,11 +30,11 @@ function useTileSize(): number {
 export function SpotGridSkeleton(): ReactNode {
   const tileSize = useTileSize();
   return (
-    <View accessible aria-label={strings.common.loading} style={[styles.gaps, styles.skeleton]}>
+    <SkeletonGroup style={[styles.gaps, styles.skeleton]}>
       {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
         <Skeleton key={index} width={tileSize} height={tileSize} />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 
@@ -53,7 +54,7 @@ export function SpotGrid({ tripId, onSelect }: SpotGridProps): ReactNode {
   const hasUnsyncedSpots = spots.some((spot) => spot.isUnsynced);
   return (
     <>
-      {hasUnsyncedSpots && <Banner icon={CloudOff} message={pickerStrings.unsyncedNote} />}
+      {hasUnsyncedSpots && <Banner icon={CloudOff} message={texts.unsyncedNote} />}
       <FlatList
         data={spots}
         numColumns={COLUMN_COUNT}
@@ -64,7 +65,7 @@ export function SpotGrid({ tripId, onSelect }: SpotGridProps): ReactNode {
         renderItem={({ item: spot, index }) => (
           <View>
             <Touchable
-              aria-label={pickerStrings.photoLabel(index + 1, formatPlace(spot))}
+              aria-label={texts.photoLabel(index + 1, formatPlace(spot))}
               disabled={spot.isUnsynced}
               onPress={() => onSelect(spot)}
             >
@@ -76,7 +77,7 @@ export function SpotGrid({ tripId, onSelect }: SpotGridProps): ReactNode {
             </Touchable>
             {spot.isUnsynced && (
               <View style={styles.badge}>
-                <Badge label={pickerStrings.unsynced} background="surface" />
+                <Badge label={texts.unsynced} background="surface" />
               </View>
             )}
           </View>

@@ -19,7 +19,7 @@ import { useSpot } from '../../hooks/useSpots';
 import { buildDraftCard } from '../../utils/postcardContent';
 import { PostcardSummary } from './PostcardSummary';
 
-const draftStrings = strings.postcards.draft;
+const texts = strings.postcards.draft;
 
 interface DraftCardProps {
   draft: PostcardDraft;
@@ -30,9 +30,9 @@ function DraftBadge({ draft }: DraftCardProps): ReactNode {
     return <Badge icon={Send} label={strings.postcards.sending.title} color="warning" />;
   }
   if (draft.rejection) {
-    return <Badge icon={CircleAlert} label={draftStrings.rejectedBadge} color="error" />;
+    return <Badge icon={CircleAlert} label={texts.rejectedBadge} color="error" />;
   }
-  return <Badge icon={Pencil} label={draftStrings.badge} color="textSecondary" />;
+  return <Badge icon={Pencil} label={texts.badge} color="textSecondary" />;
 }
 
 export function DraftCard({ draft }: DraftCardProps): ReactNode {
@@ -45,21 +45,19 @@ export function DraftCard({ draft }: DraftCardProps): ReactNode {
     <Card style={styles.card}>
       <PostcardSummary
         card={spot && buildDraftCard(content, spot)}
-        title={
-          recipientName ? strings.postcards.addressedTo(recipientName) : draftStrings.noRecipient
-        }
+        title={recipientName ? strings.postcards.addressedTo(recipientName) : texts.noRecipient}
         onPress={() => router.push(`/postcards/drafts/${id}`)}
       >
         <DraftBadge draft={draft} />
       </PostcardSummary>
       {!isSending && (
-        <IconButton icon={Trash} label={draftStrings.delete} onPress={() => setIsSheetOpen(true)} />
+        <IconButton icon={Trash} label={texts.delete} onPress={() => setIsSheetOpen(true)} />
       )}
       {isSheetOpen && (
         <ConfirmSheet
-          title={draftStrings.deleteTitle}
-          message={draftStrings.deleteMessage}
-          confirmLabel={draftStrings.delete}
+          title={texts.deleteTitle}
+          message={texts.deleteMessage}
+          confirmLabel={texts.delete}
           isDestructive
           isBusy={isPending}
           onConfirm={deleteDraft}

@@ -11,7 +11,7 @@ import { sizes } from '@/shared/constants/theme';
 import { useCancelOrder } from '../../hooks/useOrders';
 import { canResend, hasAddressFailure } from '../../utils/orderStatus';
 
-const orderStrings = strings.postcards.order;
+const texts = strings.postcards.order;
 
 interface OrderActionProps {
   postcard: Postcard;
@@ -25,16 +25,16 @@ function CancelOrderButton({ postcard }: OrderActionProps): ReactNode {
     <>
       <Button
         variant="secondary"
-        label={orderStrings.cancel}
+        label={texts.cancel}
         onPress={() => setIsSheetOpen(true)}
         style={styles.button}
       />
       {isSheetOpen && (
         <ConfirmSheet
-          title={orderStrings.cancelTitle}
-          message={orderStrings.cancelMessage}
-          confirmLabel={orderStrings.cancel}
-          cancelLabel={orderStrings.keep}
+          title={texts.cancelTitle}
+          message={texts.cancelMessage}
+          confirmLabel={texts.cancel}
+          cancelLabel={texts.keep}
           isDestructive
           isBusy={isPending}
           onConfirm={() => cancelOrder(undefined, { onSuccess: closeSheet })}
@@ -53,7 +53,7 @@ export function OrderAction({ postcard }: OrderActionProps): ReactNode {
   return (
     <Button
       variant="secondary"
-      label={hasAddressFailure(postcard) ? orderStrings.fixAndResend : orderStrings.resend}
+      label={hasAddressFailure(postcard) ? texts.fixAndResend : texts.resend}
       onPress={() => router.push(`/postcards/${id}/resend`)}
       style={styles.button}
     />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Skeleton } from '@/shared/components/Skeleton';
+import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
 import { strings } from '@/shared/constants/strings';
 import { radius, spacing } from '@/shared/constants/theme';
 
@@ -12,10 +13,10 @@ const ORDER_CARD_HEIGHT = 146;
 
 export function OrderListSkeleton(): ReactNode {
   return (
-    <View accessible aria-label={strings.common.loading} style={styles.skeleton}>
+    <SkeletonGroup style={styles.skeleton}>
       <Skeleton height={ORDER_CARD_HEIGHT} borderRadius={radius.card} />
       <Skeleton height={ORDER_CARD_HEIGHT} borderRadius={radius.card} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -13,7 +13,7 @@ import { SegmentBar } from '../SegmentBar';
 
 const STAGES = ['submitted', 'printing', 'mailed'] as const;
 
-const orderStrings = strings.postcards.order;
+const texts = strings.postcards.order;
 
 interface OrderStatusProps {
   postcard: Postcard;
@@ -27,20 +27,14 @@ export function OrderStatus({ postcard: { status, failureReason } }: OrderStatus
       <View style={styles.outcome}>
         <Icon icon={isFailed ? CircleAlert : Ban} size={18} color={color} />
         <Text color={color} style={styles.text}>
-          {isFailed
-            ? orderStrings.failureReasons[failureReason ?? 'other']
-            : orderStrings.cancelled}
+          {isFailed ? texts.failureReasons[failureReason ?? 'other'] : texts.cancelled}
         </Text>
       </View>
     );
   }
 
   return (
-    <View
-      accessible
-      aria-label={orderStrings.statusLabel(orderStrings.stages[status])}
-      style={styles.track}
-    >
+    <View accessible aria-label={texts.statusLabel(texts.stages[status])} style={styles.track}>
       <SegmentBar
         segmentCount={STAGES.length}
         filledCount={STAGES.indexOf(status) + 1}
@@ -55,7 +49,7 @@ export function OrderStatus({ postcard: { status, failureReason } }: OrderStatus
             maxFontSizeMultiplier={1.3}
             style={[styles.text, stage === status && styles.currentStage]}
           >
-            {orderStrings.stages[stage]}
+            {texts.stages[stage]}
           </Text>
         ))}
       </View>
