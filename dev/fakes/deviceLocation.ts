@@ -1,9 +1,8 @@
 import type { DeviceLocation } from '@/lib/adapters/deviceLocation';
 import type { Position } from '@/lib/geometry';
 
+import { LISBON } from '../testing/positions';
 import { createFakePermission, type FakePermission } from './permission';
-
-const LISBON: Position = { lat: 38.7139, lon: -9.1394 };
 
 export interface FakeDeviceLocation extends DeviceLocation {
   permission: FakePermission;

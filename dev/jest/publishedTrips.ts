@@ -1,8 +1,7 @@
+import { LISBON } from '../testing/positions';
 import { createServerTrip } from '../testing/serverTrips';
 import { signInTestAccount } from '../testing/testAccount';
 import { testServer } from './testPhone';
-
-export const LISBON = { lat: 38.7139, lon: -9.1394 };
 
 /** Publishes a trip of a new author. Its title is unique, because all tests share one Explore. */
 export async function publishTrip(fields: Parameters<typeof createServerTrip>[1] = {}) {

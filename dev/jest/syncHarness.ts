@@ -6,6 +6,7 @@ import { createRuntime } from '@/lib/runtime';
 
 import type { RequestInterceptor } from '../fakes/connectivity';
 import type { FakeAdapters } from '../fakes/createFakeAdapters';
+import { createDeferred } from '../testing/createDeferred';
 import { readPhoneRecords } from '../testing/journalRecords';
 import { applyNetworkFault, type NetworkFault } from '../testing/syncSimulation/networkFaults';
 import { signInTestAccount, type TestAccount } from '../testing/testAccount';
@@ -38,8 +39,7 @@ function observeNetwork(phone: FakeAdapters) {
     listRequests: (pattern: RegExp) => requestLines.filter((line) => pattern.test(line)),
     /** Delays the responses to matching requests until the returned function is called. */
     holdResponses(pattern: RegExp) {
-      let releaseResponses!: () => void;
-      const release = new Promise<void>((resolve) => (releaseResponses = resolve));
+      const { promise: release, resolve: releaseResponses } = createDeferred();
       handleRequests(pattern, (_, forward) => forward().finally(() => release));
       return releaseResponses;
     },

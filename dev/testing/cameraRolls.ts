@@ -2,17 +2,7 @@ import type { ScannedAsset } from '@/features/find-trips/types';
 import type { Position } from '@/lib/geometry';
 import { DAY_MS, MINUTE_MS } from '@/lib/time/timeZones';
 
-export const POSITIONS = {
-  bristol: { lat: 51.4545, lon: -2.5879 },
-  bath: { lat: 51.3811, lon: -2.359 },
-  london: { lat: 51.5072, lon: -0.1276 },
-  edinburgh: { lat: 55.9533, lon: -3.1883 },
-  lisbon: { lat: 38.7139, lon: -9.1394 },
-  bangkok: { lat: 13.7563, lon: 100.5018 },
-  siemReap: { lat: 13.3633, lon: 103.8564 },
-  singapore: { lat: 1.3521, lon: 103.8198 },
-  tokyo: { lat: 35.6895, lon: 139.6917 },
-};
+import { BANGKOK, BRISTOL, LISBON, LONDON, TOKYO } from './positions';
 
 const LARGE_ROLL = { dayCount: 2500, assetsPerDay: 20, tripIntervalDays: 50, tripDayCount: 6 };
 
@@ -47,16 +37,14 @@ export function buildStay(
  */
 export function buildLargeCameraRoll(): ScannedAsset[] {
   const { dayCount, assetsPerDay, tripIntervalDays, tripDayCount } = LARGE_ROLL;
-  const destinations = [POSITIONS.london, POSITIONS.lisbon, POSITIONS.bangkok, POSITIONS.tokyo];
+  const destinations = [LONDON, LISBON, BANGKOK, TOKYO];
   const departureDay = tripIntervalDays / 2 + 0.5;
   return Array.from({ length: dayCount * assetsPerDay }, (_, index) => {
     const elapsedDays = index / assetsPerDay;
     const daysSinceDeparture = (elapsedDays % tripIntervalDays) - departureDay;
     const isAway = daysSinceDeparture >= 0 && daysSinceDeparture < tripDayCount;
     const tripIndex = Math.floor(elapsedDays / tripIntervalDays);
-    const { lat, lon } = isAway
-      ? destinations[tripIndex % destinations.length]!
-      : POSITIONS.bristol;
+    const { lat, lon } = isAway ? destinations[tripIndex % destinations.length]! : BRISTOL;
     const takenAtMs =
       Date.parse('2018-01-01T10:00Z') +
       Math.floor(elapsedDays) * DAY_MS +

@@ -1,14 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { components } from '@/lib/api/schema.generated';
+import type { ApiSchemas } from '@/lib/api/types';
+import type { Postcard } from '@/lib/postcards/types';
 
 import type { ServerAddresses } from './isolatedServer';
 import type { TestAccount } from './testAccount';
 
-type Schemas = components['schemas'];
-type Postcard = Schemas['PostcardOutput'];
-
-type PostcardFields = Partial<Schemas['PostcardInput']> & { spotId: string };
+type PostcardFields = Partial<ApiSchemas['PostcardInput']> & { spotId: string };
 
 const POLL_INTERVAL_MS = 200;
 const MAX_POLL_COUNT = 300;

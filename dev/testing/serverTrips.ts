@@ -1,18 +1,18 @@
-import type { components } from '@/lib/api/schema.generated';
+import type { ApiSchemas } from '@/lib/api/types';
+import { SPOT_FIELD_GROUPS, stampAllGroups, TRIP_FIELD_GROUPS } from '@/lib/database/fieldGroups';
+import { MAX_SPOTS_PER_REQUEST } from '@/lib/limits';
+import { splitIntoChunks } from '@/shared/utils/chunks';
 
 import type { TestAccount } from './testAccount';
 
-type Schemas = components['schemas'];
+export type TripFields = Partial<ApiSchemas['TripInput']>;
+export type SpotFields = Partial<ApiSchemas['SpotInput']>;
+export type ServerTrip = ApiSchemas['TripOutput'] & { spots: ApiSchemas['SpotOutput'][] };
 
-export type TripFields = Partial<Schemas['TripInput']>;
-export type SpotFields = Partial<Schemas['SpotInput']>;
-export type ServerTrip = Schemas['TripOutput'] & { spots: Schemas['SpotOutput'][] };
-
-const MAX_SPOTS_PER_REQUEST = 100;
 const PHOTO_SIZE = { width: 640, height: 480 };
 const FIRST_TAKEN_AT_MS = Date.parse('2024-05-01T09:00:00Z');
 const SPOT_INTERVAL_MS = 600_000;
-const CREATED_AT = '2024-06-01T00:00:00.000Z';
+const CREATED_AT_MS = Date.parse('2024-06-01T00:00:00Z');
 
 /** Returns a uniformly grey baseline JPEG, in which every DCT coefficient is zero. */
 export function buildGrayJpeg({ width, height } = PHOTO_SIZE): Uint8Array<ArrayBuffer> {
@@ -57,7 +57,7 @@ export async function createServerSpots(
   account: TestAccount,
   tripId: string,
   spotFields: SpotFields[],
-): Promise<Schemas['SpotOutput'][]> {
+): Promise<ApiSchemas['SpotOutput'][]> {
   if (spotFields.length === 0) return [];
   const originalMediaKey = await uploadServerPhoto(account);
   const inputs = spotFields.map((fields, index) => ({
@@ -66,15 +66,15 @@ export async function createServerSpots(
     utcOffsetMinutes: 60,
     originalMediaKey,
     ...PHOTO_SIZE,
-    updatedAtByGroup: stampGroups(['description', 'time', 'location', 'order', 'media']),
+    updatedAtByGroup: stampAllGroups(SPOT_FIELD_GROUPS, CREATED_AT_MS),
     ...fields,
   }));
 
-  const spots: Schemas['SpotOutput'][] = [];
-  for (let offset = 0; offset < inputs.length; offset += MAX_SPOTS_PER_REQUEST) {
+  const spots: ApiSchemas['SpotOutput'][] = [];
+  for (const batch of splitIntoChunks(inputs, MAX_SPOTS_PER_REQUEST)) {
     const { data, error } = await account.api.PUT('/trips/{id}/spots', {
       params: { path: { id: tripId } },
-      body: { spots: inputs.slice(offset, offset + MAX_SPOTS_PER_REQUEST) },
+      body: { spots: batch },
     });
     if (!data) throw new Error(`spot creation failed: ${error.message}`);
     if (data.rejected[0]) throw new Error(`a spot was rejected with ${data.rejected[0].code}`);
@@ -93,7 +93,7 @@ export async function createServerTrip(
     body: {
       title: 'Lisbon Week',
       timeZone: 'Europe/Lisbon',
-      updatedAtByGroup: stampGroups(['details', 'visibility', 'timeZone', 'cover']),
+      updatedAtByGroup: stampAllGroups(TRIP_FIELD_GROUPS, CREATED_AT_MS),
       ...fields,
     },
   });
@@ -101,6 +101,7 @@ export async function createServerTrip(
   return { ...data, spots: await createServerSpots(account, data.id, spots) };
 }
 
-function stampGroups<Group extends string>(groups: Group[]): Record<Group, string> {
-  return Object.fromEntries(groups.map((group) => [group, CREATED_AT])) as Record<Group, string>;
+export async function deleteServerTrip(account: TestAccount, id: string): Promise<void> {
+  const { error } = await account.api.DELETE('/trips/{id}', { params: { path: { id } } });
+  if (error) throw new Error(`trip deletion failed: ${error.message}`);
 }

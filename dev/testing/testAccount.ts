@@ -1,10 +1,11 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import type { components, paths } from '@/lib/api/schema.generated';
+import type { paths } from '@/lib/api/schema.generated';
+import type { ApiSchemas } from '@/lib/api/types';
 
 import type { ServerAddresses } from './isolatedServer';
 
-export type TestAccount = components['schemas']['SignInOutput'] & {
+export type TestAccount = ApiSchemas['SignInOutput'] & {
   email: string;
   api: Client<paths>;
 };

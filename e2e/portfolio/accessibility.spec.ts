@@ -1,6 +1,7 @@
+import { LISBON } from '@dev/testing/positions';
 import { expect } from '@playwright/test';
 
-import { findAxeViolations, LISBON, test } from './fixtures';
+import { findAxeViolations, test } from './fixtures';
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(`in the ${colorScheme} appearance`, () => {

@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 
 import type { ServerAddresses } from '../../dev/testing/isolatedServer';
+import { LISBON, PORTO } from '../../dev/testing/positions';
 import {
   createServerTrip,
   type ServerTrip,
@@ -10,9 +11,7 @@ import {
 } from '../../dev/testing/serverTrips';
 import { signInTestAccount, type TestAccount } from '../../dev/testing/testAccount';
 
-export const LISBON = { lat: 38.7139, lon: -9.1394 };
 const BELEM = { lat: 38.6979, lon: -9.2068 };
-const PORTO = { lat: 41.1496, lon: -8.611 };
 
 /** Four spots a day: two days in Lisbon, then two in Porto. Descriptions count from "Photo 1". */
 const PORTUGAL_SPOTS: SpotFields[] = [LISBON, BELEM, PORTO, PORTO].flatMap((position, dayOffset) =>

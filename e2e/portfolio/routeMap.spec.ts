@@ -1,9 +1,7 @@
+import { HONOLULU, LISBON, TOKYO } from '@dev/testing/positions';
 import { expect, type Page } from '@playwright/test';
 
-import { LISBON, test } from './fixtures';
-
-const TOKYO = { lat: 35.6895, lon: 139.6917 };
-const HONOLULU = { lat: 21.3069, lon: -157.8583 };
+import { test } from './fixtures';
 
 function getMap(page: Page) {
   return page.getByRole('group', { name: 'Route map' });

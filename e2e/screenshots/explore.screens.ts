@@ -1,15 +1,11 @@
 import { createServerTrip } from '@dev/testing/serverTrips';
 import { signInTestAccount } from '@dev/testing/testAccount';
-import type { Page } from '@playwright/test';
 
+import { suspendRequests } from './networkFaults';
 import { type PreviewApp, test } from './previewApp';
+import { LONG_TITLE } from './sampleTexts';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de Sá';
-const LONG_TITLE = 'Three weeks of trains, ferries and very long walks from Lisbon to the Lofoten';
-
-function goOffline(page: Page): Promise<void> {
-  return page.evaluate(() => window.waypostFakes.connectivity.setConnectionType('none'));
-}
 
 async function createLongTextTrip(app: PreviewApp) {
   const author = await signInTestAccount(app.server, { displayName: LONG_NAME });
@@ -24,9 +20,7 @@ for (const [name, path, apiPath] of [
   ['settings-blocked', '/settings/blocked', '/blocks'],
 ] as const) {
   test(`${name} while its request is pending, then failed`, async ({ app, page }) => {
-    let failRequests = (): void => undefined;
-    const failure = new Promise<void>((resolve) => (failRequests = resolve));
-    await page.route(app.server.apiUrl + apiPath, (route) => failure.then(() => route.abort()));
+    const failRequests = await suspendRequests(page, app.server.apiUrl + apiPath);
     await app.open(path);
     await page.getByLabel('Loading').filter({ visible: true }).first().waitFor();
     await app.capture(`${name}-loading`);
@@ -37,7 +31,7 @@ for (const [name, path, apiPath] of [
   });
 }
 
-test('explore', async ({ app, page }) => {
+test('explore', async ({ app }) => {
   await app.open('/explore');
   await app.waitForText('Paris to the Aegean');
   await app.press('Most saved');
@@ -47,7 +41,7 @@ test('explore', async ({ app, page }) => {
   await app.waitForText('No trips found');
   await app.capture('explore-no-results');
 
-  await goOffline(page);
+  await app.setConnectionType('none');
   await app.fillField('Search a city or country', 'portu');
   await app.waitForText('My Portugal');
   await app.capture('explore-offline');
@@ -90,7 +84,7 @@ test('saving', async ({ app, page }) => {
 
   await app.press(/Autumn in Japan/, 'link');
   await app.waitForText('See their trips');
-  await goOffline(page);
+  await app.setConnectionType('none');
   await app.capture('public-trip-offline');
   await app.press('Back');
   await app.capture('saved-offline');

@@ -1,10 +1,10 @@
+import { TOKYO } from '@dev/testing/positions';
 import { createServerTrip } from '@dev/testing/serverTrips';
 import { signInTestAccount } from '@dev/testing/testAccount';
 
 import { test } from './previewApp';
 
 const MADRID = { lat: 40.4168, lon: -3.7038 };
-const TOKYO = { lat: 35.6762, lon: 139.6503 };
 const HONOLULU = { lat: 21.3069, lon: -157.8583, description: 'Shave ice after the long flight.' };
 
 test('route, day and replay', async ({ app, page }) => {
@@ -30,7 +30,7 @@ test('route, day and replay', async ({ app, page }) => {
   await app.capture('replay-long-leg');
 
   await app.press('Close replay');
-  await page.evaluate(() => window.waypostFakes.connectivity.setConnectionType('none'));
+  await app.setConnectionType('none');
   await page.mouse.move(340, 300);
   await page.mouse.wheel(0, 300);
   await page.mouse.down();

@@ -10,6 +10,7 @@ import { signInTestAccount } from '@dev/testing/testAccount';
 
 import type { Session } from '@/lib/session/sessionStore';
 
+import { suspendRequests } from './networkFaults';
 import { type PreviewApp, test } from './previewApp';
 
 const FIT_TEXT_DELAY_MS = 2500;
@@ -87,9 +88,9 @@ test('first postcard', async ({ app, page }) => {
   await continueTo(app, '10 postcards left');
   await app.capture('postcard-confirm');
 
-  await page.evaluate(() => window.waypostFakes.connectivity.setConnectionType('none'));
+  await app.setConnectionType('none');
   await app.capture('postcard-confirm-offline');
-  await page.evaluate(() => window.waypostFakes.connectivity.setConnectionType('wifi'));
+  await app.setConnectionType('wifi');
 
   await page.route(`${app.server.apiUrl}/postcards`, (route) => route.abort());
   await app.press('Confirm and send');
@@ -101,7 +102,7 @@ test('first postcard', async ({ app, page }) => {
   await app.capture('postcard-sent');
 });
 
-test('orders', async ({ app, page }) => {
+test('orders', async ({ app }) => {
   const { account, spotIds } = await createSender(app, [{}, {}, {}, {}]);
   const orders = [
     { recipientName: 'Giulia Rossi', line1: '1 Nowhere Lane', city: 'Bath' },
@@ -127,18 +128,15 @@ test('orders', async ({ app, page }) => {
   await app.fillField('Address line 1', '1 Royal Crescent');
   await app.capture('postcard-recipient');
   await app.press('Close');
-  await page.evaluate(() => window.waypostFakes.connectivity.setConnectionType('none'));
+  await app.setConnectionType('none');
   await app.capture('postcard-list-draft-offline');
 });
 
 test('orders while they load, then fail', async ({ app, page }) => {
-  const listRequest = new Promise<() => Promise<void>>((resolve) => {
-    void page.route(`${app.server.apiUrl}/postcards`, (route) => resolve(() => route.abort()));
-  });
+  const failRequests = await suspendRequests(page, `${app.server.apiUrl}/postcards`);
   await app.open('/postcards', await signInTestAccount(app.server));
-  const abortRequest = await listRequest;
   await app.capture('postcard-list-loading');
-  await abortRequest();
+  failRequests();
   await app.waitForText('No connection');
   await app.capture('postcard-list-error');
 

@@ -1,6 +1,7 @@
 import type { ServerAddresses } from '@dev/testing/isolatedServer';
 import { test as baseTest, type Page } from '@playwright/test';
 
+import type { ConnectionType } from '@/lib/adapters/connectivity';
 import type { Session } from '@/lib/session/sessionStore';
 
 const LARGE_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
@@ -23,6 +24,7 @@ export interface PreviewApp {
   press(name: string | RegExp, role?: Role): Promise<void>;
   fillField(label: string, text: string): Promise<void>;
   waitForText(text: string | RegExp): Promise<void>;
+  setConnectionType(connectionType: ConnectionType): Promise<void>;
   /** Writes screenshots/NAME.png, and its -dark, -small and -small-dark variants. */
   capture(name: string): Promise<void>;
 }
@@ -56,6 +58,11 @@ async function createPreviewApp(page: Page): Promise<PreviewApp> {
     fillField: (label, text) =>
       page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    setConnectionType: (connectionType) =>
+      page.evaluate(
+        (type) => window.waypostFakes.connectivity.setConnectionType(type),
+        connectionType,
+      ),
     async capture(name) {
       await page.waitForTimeout(2 * LAYOUT_DELAY_MS);
       for (const variant of VARIANTS) {

@@ -11,7 +11,7 @@ test('sharing a private trip', async ({ app, page }) => {
   await app.press('Share');
   await app.capture('share-private');
 
-  await page.evaluate(() => window.waypostFakes.connectivity.setConnectionType('none'));
+  await app.setConnectionType('none');
   await app.capture('share-offline');
 
   await page.evaluate(() => {
@@ -52,6 +52,6 @@ test('home area', async ({ app, page }) => {
   await app.press('Stop hiding my home area');
   await app.capture('settings-home-area-removal');
   await app.press('Cancel');
-  await page.evaluate(() => window.waypostFakes.connectivity.setConnectionType('none'));
+  await app.setConnectionType('none');
   await app.capture('settings-home-area-offline');
 });

@@ -1,12 +1,13 @@
+import { BELEM } from '@dev/testing/positions';
 import { createServerTrip, type SpotFields, uploadServerPhoto } from '@dev/testing/serverTrips';
 import { signInTestAccount } from '@dev/testing/testAccount';
 import type { Page } from '@playwright/test';
 
 import { getDistanceKm, hasPosition } from '@/lib/geometry';
 
+import { suspendRequests } from './networkFaults';
 import { type PreviewApp, test } from './previewApp';
 
-const BELEM = { lat: 38.6916, lon: -9.216 };
 const DESCRIPTION =
   'Warm custard tarts by the river at sunset. Come after six, when the coaches have gone. ';
 
@@ -94,13 +95,13 @@ test('spot detail', async ({ app, page }) => {
   await app.capture('spot-detail-location');
 });
 
-test('spot detail with the longest texts, edited offline', async ({ app, page }) => {
+test('spot detail with the longest texts, edited offline', async ({ app }) => {
   await openSpot(app, {
     cityOverride:
       'Santa Maria de Belém e São Francisco Xavier, down by the river and the old tower',
     utcOffsetMinutes: 330,
   });
-  await page.evaluate(() => window.waypostFakes.connectivity.setConnectionType('none'));
+  await app.setConnectionType('none');
 
   await app.press(/1 May 2024/);
   await app.capture('spot-detail-time');
@@ -162,14 +163,11 @@ test('editor', async ({ app, page }) => {
 test('editor while the original downloads, then fails to', async ({ app, page }) => {
   await openSpot(app);
   await page.waitForLoadState('networkidle');
-  const download = new Promise<() => Promise<void>>((resolve) => {
-    void page.route('**/media/*', (route) => resolve(() => route.abort()));
-  });
+  const failRequests = await suspendRequests(page, '**/media/*');
   await app.press('Edit photo');
   await app.capture('editor-loading');
 
-  const abortDownload = await download;
-  await abortDownload();
+  failRequests();
   await app.waitForText('No connection');
   await app.capture('editor-offline');
 });

@@ -2,20 +2,10 @@ import { createServerTrip } from '@dev/testing/serverTrips';
 import { signInTestAccount } from '@dev/testing/testAccount';
 import type { Page } from '@playwright/test';
 
-import type { ConnectionType } from '@/lib/adapters/connectivity';
-
 import { test } from './previewApp';
-
-const LONG_TITLE = 'Three weeks of trains, ferries and very long walks from Lisbon to the Lofoten';
+import { LONG_TITLE } from './sampleTexts';
 
 type UploadOutcome = 'accepted' | 'pending' | 'lost' | 'invalid_photo' | 'media_quota_exceeded';
-
-function setConnectionType(page: Page, connectionType: ConnectionType): Promise<void> {
-  return page.evaluate(
-    (type) => window.waypostFakes.connectivity.setConnectionType(type),
-    connectionType,
-  );
-}
 
 /** Gives the next uploads `outcomes` in order. The last one repeats. */
 function setUploadOutcomes(page: Page, outcomes: UploadOutcome[]): Promise<void> {
@@ -39,7 +29,7 @@ test('sync status', async ({ app, page }) => {
   await createServerTrip(account, { title: LONG_TITLE });
   await app.open('/', account);
   await app.press(/^Three weeks/);
-  await setConnectionType(page, 'none');
+  await app.setConnectionType('none');
   await app.press('Add Spot');
   await app.press(/^Select day.*20 Jun/);
   await app.press(/^Select day.*19 Jun/);
@@ -53,7 +43,7 @@ test('sync status', async ({ app, page }) => {
   await app.capture('settings-sync-offline');
 
   await app.press('Upload photos on Wi-Fi only', 'switch');
-  await setConnectionType(page, 'cellular');
+  await app.setConnectionType('cellular');
   await app.capture('settings-sync-waiting-for-wifi');
 
   await setUploadOutcomes(page, ['lost']);
@@ -71,9 +61,9 @@ test('sync status', async ({ app, page }) => {
   await app.waitForText('1 photo couldn’t be uploaded');
   await app.capture('settings-sync-uploading');
 
-  await setConnectionType(page, 'none');
+  await app.setConnectionType('none');
   await setUploadOutcomes(page, ['accepted']);
-  await setConnectionType(page, 'wifi');
+  await app.setConnectionType('wifi');
   await app.press('Retry now');
   await app.waitForText('Everything is synced');
   await app.capture('settings-sync-synced');

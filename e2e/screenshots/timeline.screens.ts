@@ -5,6 +5,7 @@ import type { ApiSchemas } from '@/lib/api/types';
 
 import { injectTripReadFault } from './databaseFaults';
 import { type PreviewApp, test } from './previewApp';
+import { LONG_TITLE } from './sampleTexts';
 
 const LONG_PRESS_DURATION_MS = 900;
 const ROW_NAME = /^\d\d:\d\d/;
@@ -31,7 +32,7 @@ test('timeline', async ({ app, page }) => {
 test('reordering offline', async ({ app, page }) => {
   await openSeededTrip(app);
   // Offline, the edits never reach the seeded traveller's shared trip.
-  await page.evaluate(() => window.waypostFakes.connectivity.setConnectionType('none'));
+  await app.setConnectionType('none');
   await page.mouse.move(180, 400);
   await page.mouse.wheel(0, 330);
 
@@ -81,7 +82,7 @@ test('empty trip', async ({ app }) => {
 test('unpublished trip with long texts', async ({ app, page }) => {
   const account = await signInTestAccount(app.server);
   const trip = await createServerTrip(account, {
-    title: 'Three weeks of trains, ferries and very long walks from Lisbon to the Lofoten',
+    title: LONG_TITLE,
     summary: 'We set off with two rucksacks and no plan at all. '.repeat(10),
     visibility: 'public',
     spots: [

@@ -1,6 +1,8 @@
 import { signInTestAccount } from '@dev/testing/testAccount';
 
+import { suspendRequests } from './networkFaults';
 import { test } from './previewApp';
+import { LONG_TITLE } from './sampleTexts';
 
 test('my trips', async ({ app }) => {
   await app.open('/');
@@ -9,15 +11,12 @@ test('my trips', async ({ app }) => {
 });
 
 test('my trips while the first sync is pending, then failed', async ({ app, page }) => {
-  const pullRequest = new Promise<() => Promise<void>>((resolve) => {
-    void page.route('**/sync/changes*', (route) => resolve(() => route.abort()));
-  });
+  const failRequests = await suspendRequests(page, '**/sync/changes*');
   await app.open('/');
   await app.waitForText('My Trips');
   await app.capture('my-trips-loading');
 
-  const abortPull = await pullRequest;
-  await abortPull();
+  failRequests();
   await app.waitForText('We couldn’t check');
   await app.capture('my-trips-offline');
 });
@@ -32,10 +31,7 @@ test('first trip', async ({ app }) => {
   await app.press('Save trip');
   await app.capture('trip-form-error');
 
-  await app.fillField(
-    'Title',
-    'Three weeks of trains, ferries and very long walks from Lisbon to the Lofoten',
-  );
+  await app.fillField('Title', LONG_TITLE);
   await app.press(/London time/);
   await app.fillField('Search a city or country', 'port');
   await app.capture('trip-form-time-zone');

@@ -1,10 +1,9 @@
+import { HONOLULU, LISBON, TOKYO } from '@dev/testing/positions';
+
 import { buildRoutePath } from './routePath';
 
-const LISBON = { lat: 38.7139, lon: -9.1394 };
 const SINTRA = { lat: 38.7979, lon: -9.3906 };
 const NEW_YORK = { lat: 40.7128, lon: -74.006 };
-const TOKYO = { lat: 35.6762, lon: 139.6503 };
-const HONOLULU = { lat: 21.3069, lon: -157.8583 };
 
 test('a short leg is one straight segment', () => {
   expect(buildRoutePath([LISBON, SINTRA])).toEqual([LISBON, SINTRA]);

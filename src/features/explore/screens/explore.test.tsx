@@ -1,16 +1,15 @@
-import { LISBON, publishTrip } from '@dev/jest/publishedTrips';
+import { publishTrip } from '@dev/jest/publishedTrips';
 import { fillField, press, renderApp, screen } from '@dev/jest/renderApp';
 import { createSignedInPhone, testServer } from '@dev/jest/testPhone';
-import { createServerSpots, createServerTrip } from '@dev/testing/serverTrips';
+import { LISBON, PORTO, TOKYO } from '@dev/testing/positions';
+import { createServerSpots, createServerTrip, deleteServerTrip } from '@dev/testing/serverTrips';
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 const SEARCH_LABEL = 'Search a city or country';
 const OFFLINE_BANNER = 'You’re offline, so this may be out of date.';
 const PAGE_SIZE = 20;
-const PORTO = { lat: 41.1496, lon: -8.611 };
 const SAO_PAULO = { lat: -23.5475, lon: -46.6361 };
-const TOKYO = { lat: 35.6895, lon: 139.6917 };
 
 async function openApp(path, { savedTrips = [] } = {}) {
   const { phone, account } = await createSignedInPhone();
@@ -47,7 +46,7 @@ function makeTripPrivate({ author, id, title, timeZone, updatedAtByGroup }) {
 }
 
 function deleteTrip({ author, id }) {
-  return author.api.DELETE('/trips/{id}', { params: { path: { id } } });
+  return deleteServerTrip(author, id);
 }
 
 function waitUntilAbsent(text) {

@@ -7,8 +7,8 @@ import {
   waitForTripMap,
 } from '@dev/jest/findTripsScreen';
 import { press, renderApp, screen } from '@dev/jest/renderApp';
-import { POSITIONS } from '@dev/testing/cameraRolls';
 import { readServerRecords } from '@dev/testing/journalRecords';
+import { TOKYO } from '@dev/testing/positions';
 import { buildLibraryPhoto } from '@dev/testing/testPhotos';
 import { userEvent, waitFor } from 'expo-router/testing-library';
 
@@ -52,7 +52,7 @@ test('accepting creates a private trip in the time zone of its photos', async ()
 test('the cover of the trip shows its most photographed moment', async () => {
   const retake = buildLibraryPhoto({
     takenAt: '2024-05-01T18:00:05+09:00',
-    position: POSITIONS.tokyo,
+    position: TOKYO,
   });
   const photos = [...buildTokyoPhotos(), retake];
   const { openFindTrips, readRecords } = await arrangeLibrary([...buildHomePhotos(), ...photos]);
@@ -128,7 +128,7 @@ test('more than 50 photos are imported under one progress bar', async () => {
   const photos = Array.from({ length: 56 }, (_, index) =>
     buildLibraryPhoto({
       takenAt: `2024-05-0${1 + Math.floor(index / 8)}T${10 + (index % 8)}:00:00+09:00`,
-      position: POSITIONS.tokyo,
+      position: TOKYO,
     }),
   );
   const { phone, openFindTrips, readRecords } = await arrangeLibrary([

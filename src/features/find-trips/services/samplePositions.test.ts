@@ -1,4 +1,5 @@
-import { buildLargeCameraRoll, buildScannedAsset, POSITIONS } from '@dev/testing/cameraRolls';
+import { buildLargeCameraRoll, buildScannedAsset } from '@dev/testing/cameraRolls';
+import { LISBON } from '@dev/testing/positions';
 
 import { detectTrips } from '../utils/detectTrips';
 import { samplePositions } from './samplePositions';
@@ -44,12 +45,12 @@ test('reads 4 positions a day in a library with no GPS', async () => {
 
 test('reads the first photo of a library, which can begin with a trip', async () => {
   const assets = ['10', '12', '14', '16', '18', '20'].map((hour) =>
-    buildScannedAsset(`2024-05-01T${hour}:00Z`, POSITIONS.lisbon),
+    buildScannedAsset(`2024-05-01T${hour}:00Z`, LISBON),
   );
 
   const { sampledAssets } = await sampleRoll(assets);
 
-  expect(sampledAssets[0].position).toEqual(POSITIONS.lisbon);
+  expect(sampledAssets[0].position).toEqual(LISBON);
 });
 
 test('starts no further batch after the signal aborts', async () => {

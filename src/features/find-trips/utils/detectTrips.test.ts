@@ -1,18 +1,22 @@
+import { buildLargeCameraRoll, buildScannedAsset, buildStay } from '@dev/testing/cameraRolls';
 import {
-  buildLargeCameraRoll,
-  buildScannedAsset,
-  buildStay,
-  POSITIONS,
-} from '@dev/testing/cameraRolls';
+  BANGKOK,
+  BATH,
+  BRISTOL,
+  EDINBURGH,
+  LISBON,
+  LONDON,
+  SIEM_REAP,
+  SINGAPORE,
+  TOKYO,
+} from '@dev/testing/positions';
 
 import { detectTrips } from './detectTrips';
 
-const { bangkok, bath, bristol, edinburgh, lisbon, london, siemReap, singapore, tokyo } = POSITIONS;
-
 /** Photos at home for all of 2024, except in May. */
 const HOME_ASSETS = [
-  ...buildStay(bristol, '2024-01-01', '2024-04-30', 3),
-  ...buildStay(bristol, '2024-06-01', '2024-12-31', 3),
+  ...buildStay(BRISTOL, '2024-01-01', '2024-04-30', 3),
+  ...buildStay(BRISTOL, '2024-06-01', '2024-12-31', 3),
 ];
 
 function formatUtcDate({ createdAtMs }) {
@@ -27,7 +31,7 @@ function detectDateRanges(...assetLists) {
 }
 
 test('finds a weekend away', () => {
-  const weekend = buildStay(london, '2024-05-11', '2024-05-12');
+  const weekend = buildStay(LONDON, '2024-05-11', '2024-05-12');
 
   expect(detectDateRanges(HOME_ASSETS, weekend)).toEqual([['2024-05-11', '2024-05-12']]);
 });
@@ -35,9 +39,9 @@ test('finds a weekend away', () => {
 test('keeps three weeks in three countries together across photo-free days', () => {
   const ranges = detectDateRanges(
     HOME_ASSETS,
-    buildStay(bangkok, '2024-05-04', '2024-05-08', 2),
-    buildStay(siemReap, '2024-05-14', '2024-05-17'),
-    buildStay(singapore, '2024-05-21', '2024-05-24', 3),
+    buildStay(BANGKOK, '2024-05-04', '2024-05-08', 2),
+    buildStay(SIEM_REAP, '2024-05-14', '2024-05-17'),
+    buildStay(SINGAPORE, '2024-05-21', '2024-05-24', 3),
   );
 
   expect(ranges).toEqual([['2024-05-04', '2024-05-24']]);
@@ -46,8 +50,8 @@ test('keeps three weeks in three countries together across photo-free days', () 
 test('separates two consecutive weekends with no photo between them', () => {
   const ranges = detectDateRanges(
     HOME_ASSETS,
-    buildStay(london, '2024-05-11', '2024-05-12'),
-    buildStay(london, '2024-05-17', '2024-05-19'),
+    buildStay(LONDON, '2024-05-11', '2024-05-12'),
+    buildStay(LONDON, '2024-05-17', '2024-05-19'),
   );
 
   expect(ranges).toHaveLength(2);
@@ -56,9 +60,9 @@ test('separates two consecutive weekends with no photo between them', () => {
 test('separates two trips with a day at home between them', () => {
   const ranges = detectDateRanges(
     HOME_ASSETS,
-    buildStay(lisbon, '2024-05-04', '2024-05-06'),
-    buildStay(bristol, '2024-05-07', '2024-05-07'),
-    buildStay(edinburgh, '2024-05-08', '2024-05-10'),
+    buildStay(LISBON, '2024-05-04', '2024-05-06'),
+    buildStay(BRISTOL, '2024-05-07', '2024-05-07'),
+    buildStay(EDINBURGH, '2024-05-08', '2024-05-10'),
   );
 
   expect(ranges).toHaveLength(2);
@@ -66,13 +70,13 @@ test('separates two trips with a day at home between them', () => {
 
 describe('a daily commute is no trip', () => {
   test('to the next town', () => {
-    expect(detectDateRanges(HOME_ASSETS, buildStay(bath, '2024-05-06', '2024-05-10'))).toEqual([]);
+    expect(detectDateRanges(HOME_ASSETS, buildStay(BATH, '2024-05-06', '2024-05-10'))).toEqual([]);
   });
 
   test('to a distant city, with photos at home each evening', () => {
     const commute = ['06', '07', '08', '09', '10'].flatMap((day) => [
-      buildScannedAsset(`2024-05-${day}T12:00Z`, london),
-      buildScannedAsset(`2024-05-${day}T20:00Z`, bristol),
+      buildScannedAsset(`2024-05-${day}T12:00Z`, LONDON),
+      buildScannedAsset(`2024-05-${day}T20:00Z`, BRISTOL),
     ]);
 
     expect(detectDateRanges(HOME_ASSETS, commute)).toEqual([]);
@@ -80,8 +84,8 @@ describe('a daily commute is no trip', () => {
 
   test('to a distant city for months, with few photos at home', () => {
     const ranges = detectDateRanges(
-      buildStay(bristol, '2024-01-07', '2024-12-29', 7),
-      buildStay(london, '2024-03-04', '2024-08-30'),
+      buildStay(BRISTOL, '2024-01-07', '2024-12-29', 7),
+      buildStay(LONDON, '2024-03-04', '2024-08-30'),
     );
 
     expect(ranges).toEqual([]);
@@ -90,8 +94,8 @@ describe('a daily commute is no trip', () => {
 
 describe('after a house move', () => {
   const moveAssets = [
-    ...buildStay(bristol, '2022-01-01', '2024-02-28', 5),
-    ...buildStay(edinburgh, '2024-03-01', '2024-09-30', 5),
+    ...buildStay(BRISTOL, '2022-01-01', '2024-02-28', 5),
+    ...buildStay(EDINBURGH, '2024-03-01', '2024-09-30', 5),
   ];
 
   test('neither home is a trip', () => {
@@ -99,7 +103,7 @@ describe('after a house move', () => {
   });
 
   test('a visit to the old home is a trip', () => {
-    const visit = buildStay(bristol, '2024-07-06', '2024-07-07');
+    const visit = buildStay(BRISTOL, '2024-07-06', '2024-07-07');
 
     expect(detectDateRanges(moveAssets, visit)).toEqual([['2024-07-06', '2024-07-07']]);
   });
@@ -111,8 +115,8 @@ test('finds nothing in a library with no GPS', () => {
 
 test('an evening out that ends after midnight is no trip', () => {
   const evening = [
-    buildScannedAsset('2024-05-11T20:00+01:00', london),
-    buildScannedAsset('2024-05-12T01:30+01:00', london),
+    buildScannedAsset('2024-05-11T20:00+01:00', LONDON),
+    buildScannedAsset('2024-05-12T01:30+01:00', LONDON),
   ];
 
   expect(detectDateRanges(HOME_ASSETS, evening)).toEqual([]);
@@ -120,16 +124,16 @@ test('an evening out that ends after midnight is no trip', () => {
 
 test('a holiday with more photo days than home is still the trip', () => {
   const ranges = detectDateRanges(
-    buildStay(bristol, '2024-01-01', '2024-04-30', 40),
-    buildStay(lisbon, '2024-05-04', '2024-05-13'),
+    buildStay(BRISTOL, '2024-01-01', '2024-04-30', 40),
+    buildStay(LISBON, '2024-05-04', '2024-05-13'),
   );
 
   expect(ranges).toEqual([['2024-05-04', '2024-05-13']]);
 });
 
 test('omits a photo shared from home without splitting the trip', () => {
-  const stay = buildStay(tokyo, '2024-05-04', '2024-05-10');
-  const sharedAsset = buildScannedAsset('2024-05-07T18:00Z', bristol);
+  const stay = buildStay(TOKYO, '2024-05-04', '2024-05-10');
+  const sharedAsset = buildScannedAsset('2024-05-07T18:00Z', BRISTOL);
 
   const trips = detectTrips([...HOME_ASSETS, ...stay, sharedAsset]);
 
@@ -139,7 +143,7 @@ test('omits a photo shared from home without splitting the trip', () => {
 test('includes photos without a position only from the time of the trip', () => {
   const [trip] = detectTrips([
     ...HOME_ASSETS,
-    ...buildStay(lisbon, '2024-05-04', '2024-05-06'),
+    ...buildStay(LISBON, '2024-05-04', '2024-05-06'),
     ...['2024-05-03T12:00Z', '2024-05-05T18:00Z', '2024-05-06T13:00Z'].map((takenAt) =>
       buildScannedAsset(takenAt),
     ),
@@ -152,9 +156,9 @@ test('includes photos without a position only from the time of the trip', () => 
 test('takes the time zone in which most nights were spent', () => {
   const [trip] = detectTrips([
     ...HOME_ASSETS,
-    ...buildStay(london, '2024-05-03', '2024-05-03'),
-    ...buildStay(tokyo, '2024-05-04', '2024-05-08'),
-    ...buildStay(singapore, '2024-05-09', '2024-05-11'),
+    ...buildStay(LONDON, '2024-05-03', '2024-05-03'),
+    ...buildStay(TOKYO, '2024-05-04', '2024-05-08'),
+    ...buildStay(SINGAPORE, '2024-05-09', '2024-05-11'),
   ]);
 
   expect(trip.timeZone).toBe('Asia/Tokyo');

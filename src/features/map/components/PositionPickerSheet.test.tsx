@@ -1,9 +1,8 @@
 import { press, renderApp, screen } from '@dev/jest/renderApp';
 import { createSignedInPhone } from '@dev/jest/testPhone';
+import { LISBON } from '@dev/testing/positions';
 import { createServerTrip } from '@dev/testing/serverTrips';
 import { act } from 'expo-router/testing-library';
-
-const LISBON = { lat: 38.7139, lon: -9.1394 };
 
 async function openPicker() {
   const { phone, account } = await createSignedInPhone();

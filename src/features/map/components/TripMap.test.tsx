@@ -1,13 +1,12 @@
 import { press, renderApp, screen } from '@dev/jest/renderApp';
 import { createSignedInPhone } from '@dev/jest/testPhone';
+import { HONOLULU, TOKYO } from '@dev/testing/positions';
 import { createServerTrip } from '@dev/testing/serverTrips';
 import { act, fireEvent, waitFor } from 'expo-router/testing-library';
 
 const LISBON = { lat: 38.7139, lon: -9.1394, description: 'Tram 28' };
 const ALFAMA = { lat: 38.7118, lon: -9.13, description: 'Fado night' };
 const PORTO = { lat: 41.1496, lon: -8.611, takenAt: '2024-05-02T09:00:00Z' };
-const TOKYO = { lat: 35.6762, lon: 139.6503 };
-const HONOLULU = { lat: 21.3069, lon: -157.8583 };
 const NO_LOCATION = {};
 const PORTUGAL_SPOTS = [LISBON, ALFAMA, PORTO];
 

@@ -1,3 +1,5 @@
+import { HONOLULU, LISBON, PORTO, TOKYO } from '@dev/testing/positions';
+
 import { getContentSize, getOffsetFromCenter } from '@/lib/map/projection';
 import { buildRoutePath } from '@/lib/map/routePath';
 
@@ -5,11 +7,7 @@ import { fitCamera } from './camera';
 
 const VIEWPORT = { width: 390, height: 844, paddingTop: 160, paddingBottom: 120 };
 const ZOOM_RANGE = { minZoom: 2, maxZoom: 15 };
-const LISBON = { lat: 38.7139, lon: -9.1394 };
-const PORTO = { lat: 41.1496, lon: -8.611 };
-const TOKYO = { lat: 35.6762, lon: 139.6503 };
 const KYOTO = { lat: 35.0116, lon: 135.7681 };
-const HONOLULU = { lat: 21.3069, lon: -157.8583 };
 
 function isInView(camera, position) {
   const { x, y } = getOffsetFromCenter(camera, position);

@@ -1,11 +1,10 @@
+import { BELEM, LISBON, PORTO } from '@dev/testing/positions';
+
 import { getPositionAtOffset } from '@/lib/map/projection';
 
 import { findExpansionCamera, getVisibleClusters, snapStopsToClusters } from './clusters';
 
 const VIEWPORT = { width: 430, height: 932, paddingTop: 160, paddingBottom: 120 };
-const LISBON = { lat: 38.7139, lon: -9.1394 };
-const BELEM = { lat: 38.6916, lon: -9.216 };
-const PORTO = { lat: 41.1496, lon: -8.611 };
 const COUNTRY_CAMERA = { center: LISBON, zoom: 6 };
 
 /** Returns 1,000 positions around the camera, just too far apart for the default cluster radius. */

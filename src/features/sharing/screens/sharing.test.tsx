@@ -1,6 +1,6 @@
-import { LISBON } from '@dev/jest/publishedTrips';
 import { press, renderApp, screen } from '@dev/jest/renderApp';
 import { createSignedInPhone } from '@dev/jest/testPhone';
+import { LISBON } from '@dev/testing/positions';
 import { createServerTrip } from '@dev/testing/serverTrips';
 import { buildExifJpegUri } from '@dev/testing/testPhotos';
 import { waitFor } from '@testing-library/react-native';

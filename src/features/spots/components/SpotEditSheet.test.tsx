@@ -1,12 +1,10 @@
 import { fillField, press, screen } from '@dev/jest/renderApp';
 import { expectSyncedSpot, openSpotDetail, readServerChanges } from '@dev/jest/spotDetail';
 import { testServer } from '@dev/jest/testPhone';
+import { LISBON, PORTO } from '@dev/testing/positions';
 import { signInTestAccount } from '@dev/testing/testAccount';
 import { focusManager } from '@tanstack/react-query';
 import { act, waitFor } from 'expo-router/testing-library';
-
-const LISBON = { lat: 38.7139, lon: -9.1394 };
-const PORTO = { lat: 41.1496, lon: -8.611 };
 
 async function saveField(rowName, label, text) {
   await press(rowName);

@@ -6,12 +6,11 @@ import {
   readServerChanges,
 } from '@dev/jest/spotDetail';
 import { createSignedInPhone } from '@dev/jest/testPhone';
+import { LISBON } from '@dev/testing/positions';
 import { createServerTrip } from '@dev/testing/serverTrips';
 import { Image } from 'expo-image';
 import { fireEvent, waitFor } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-
-const LISBON = { lat: 38.7139, lon: -9.1394 };
 
 function swipeLeft() {
   const layout = { width: 390, height: 400 };

@@ -1,6 +1,7 @@
+import { LISBON } from '@dev/testing/positions';
+
 import { findNearbyPosition } from './nearbyPosition';
 
-const LISBON = { lat: 38.7139, lon: -9.1394 };
 const SINTRA = { lat: 38.8029, lon: -9.3817 };
 const NO_POSITION = { lat: null, lon: null };
 

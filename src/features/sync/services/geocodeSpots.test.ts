@@ -1,11 +1,10 @@
 import { startSyncClientWithTrip, waitUntil } from '@dev/jest/syncHarness';
+import { LISBON, PORTO } from '@dev/testing/positions';
 import { addTinySpot } from '@dev/testing/tinyPhotos';
 
 import { updateSpots } from '@/lib/journal/spotEdits';
 
 const LOOKUP = /^GET \/geocode/;
-const LISBON = { lat: 38.7139, lon: -9.1394 };
-const PORTO = { lat: 41.1496, lon: -8.611 };
 
 async function startClientWithPendingSpot() {
   const client = await startSyncClientWithTrip();

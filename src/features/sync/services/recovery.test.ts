@@ -1,16 +1,12 @@
 import { backUpAccount } from '@dev/jest/serverBackup';
 import { LISBON_TRIP, startSyncClient, startSyncClientWithTrip } from '@dev/jest/syncHarness';
 import { readServerRecords } from '@dev/testing/journalRecords';
-import { createServerSpots } from '@dev/testing/serverTrips';
+import { createServerSpots, deleteServerTrip } from '@dev/testing/serverTrips';
 import { addTinySpot } from '@dev/testing/tinyPhotos';
 
 import { deleteSpots } from '@/lib/journal/spotEdits';
 import { createTrip, updateTrip } from '@/lib/journal/tripEdits';
 import { MAX_SPOTS_PER_TRIP } from '@/lib/limits';
-
-function deleteServerTrip(account, id) {
-  return account.api.DELETE('/trips/{id}', { params: { path: { id } } });
-}
 
 describe('Recovered photos', () => {
   test('takes only the never-synced spots of a trip that another phone deleted', async () => {

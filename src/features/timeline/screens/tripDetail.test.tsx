@@ -1,6 +1,7 @@
 import { fillField, press, renderApp, screen } from '@dev/jest/renderApp';
 import { createSignedInPhone } from '@dev/jest/testPhone';
 import { dragRow, listTimelineItems, openTimeline } from '@dev/jest/timelineScreen';
+import { LISBON } from '@dev/testing/positions';
 import { fireEvent, waitFor } from 'expo-router/testing-library';
 
 import { saveTrip } from '@/lib/database/tripRepository';
@@ -8,7 +9,6 @@ import { updateSpots } from '@/lib/journal/spotEdits';
 import { buildTrip } from '@/lib/journal/tripEdits';
 import * as placeFormat from '@/shared/utils/placeFormat';
 
-const LISBON = { lat: 38.7139, lon: -9.1394 };
 const TWO_DAYS = {
   spots: [
     { description: 'Spot A', takenAt: '2024-05-01T09:00:00Z', ...LISBON },

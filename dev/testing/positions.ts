@@ -1,0 +1,12 @@
+export const BANGKOK = { lat: 13.7563, lon: 100.5018 };
+export const BATH = { lat: 51.3811, lon: -2.359 };
+export const BELEM = { lat: 38.6916, lon: -9.216 };
+export const BRISTOL = { lat: 51.4545, lon: -2.5879 };
+export const EDINBURGH = { lat: 55.9533, lon: -3.1883 };
+export const HONOLULU = { lat: 21.3069, lon: -157.8583 };
+export const LISBON = { lat: 38.7139, lon: -9.1394 };
+export const LONDON = { lat: 51.5072, lon: -0.1276 };
+export const PORTO = { lat: 41.1496, lon: -8.611 };
+export const SIEM_REAP = { lat: 13.3633, lon: 103.8564 };
+export const SINGAPORE = { lat: 1.3521, lon: 103.8198 };
+export const TOKYO = { lat: 35.6895, lon: 139.6917 };
