@@ -56,6 +56,7 @@ export function createFakeAdapters({
     fetch: connectivity.fetch,
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     openSettings: () => sharing.openUrl('app-settings:'),
+    setColorScheme: () => undefined,
     backgroundTask: createFakeBackgroundTask(),
     camera: createFakeCamera(),
     connectivity,

@@ -1,6 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 
 import type { FakeAdapters } from '../fakes/createFakeAdapters';
+import { buildServerResponse } from '../testing/syncSimulation/networkFaults';
 import { readSignInCode } from '../testing/testAccount';
 import { fillField, press, screen } from './renderApp';
 import { testServer } from './testPhone';
@@ -32,10 +33,9 @@ export async function signOut() {
 }
 
 /** Replaces the status and the JSON body of the server's responses for `path`. */
-export function replaceResponse(phone: FakeAdapters, path: string, body: unknown, status = 200) {
+export function replaceResponse(phone: FakeAdapters, path: string, body: object, status = 200) {
   phone.connectivity.setInterceptor(async (request, forward) => {
     if (!request.url.endsWith(path)) return forward();
-    const headers = { 'X-Server-Time': String(Date.now()) };
-    return new Response(JSON.stringify(body), { status, headers });
+    return buildServerResponse(status, body);
   });
 }

@@ -1,6 +1,6 @@
 import { signInTestAccount } from '@dev/testing/testAccount';
-import type { Route } from '@playwright/test';
 
+import { suspendRequests } from './networkFaults';
 import { test } from './previewApp';
 
 const METHODS_URL = '**/me/sign-in-methods';
@@ -44,11 +44,11 @@ test('sign-in methods', async ({ app }) => {
 });
 
 test('sign-in methods that load, fail and crash', async ({ app, page }) => {
-  const pendingRoute = new Promise<Route>((resolve) => void page.route(METHODS_URL, resolve));
+  const failRequests = await suspendRequests(page, METHODS_URL);
   await app.open('/settings/sign-in-methods');
   await app.waitForText('Add a passkey');
   await app.capture('settings-methods-loading');
-  await (await pendingRoute).abort();
+  failRequests();
   await app.waitForText('No connection');
   await app.capture('settings-methods-offline');
   await page.route(METHODS_URL, async (route) =>
@@ -65,7 +65,7 @@ test('export', async ({ app, page }) => {
   await app.open('/settings/export');
   await app.waitForText('Take it all with you');
   await app.capture('settings-export');
-  await page.evaluate(() => window.waypostFakes.connectivity.setConnectionType('none'));
+  await app.setConnectionType('none');
   await app.capture('settings-export-offline');
   await page.evaluate(() => {
     window.waypostFakes.connectivity.setConnectionType('wifi');

@@ -5,12 +5,12 @@ const { places, addresses, fonts, usages } = strings.settings.credits;
 interface Credit {
   name: string;
   usage: string;
-  licence: string;
+  license: string;
   url: string;
 }
 
 function createFontCredit(name: string, usage: string, path = `specimen/${name}`): Credit {
-  return { name, usage, licence: 'SIL OFL 1.1', url: `https://fonts.google.com/${path}` };
+  return { name, usage, license: 'SIL OFL 1.1', url: `https://fonts.google.com/${path}` };
 }
 
 export const CREDIT_SECTIONS: { title: string; credits: Credit[] }[] = [
@@ -20,25 +20,25 @@ export const CREDIT_SECTIONS: { title: string; credits: Credit[] }[] = [
       {
         name: 'GeoNames',
         usage: usages.geoNames,
-        licence: 'CC BY 4.0',
+        license: 'CC BY 4.0',
         url: 'https://www.geonames.org/',
       },
       {
         name: '© OpenStreetMap contributors',
         usage: usages.openStreetMap,
-        licence: 'ODbL',
+        license: 'ODbL',
         url: 'https://www.openstreetmap.org/copyright',
       },
       {
         name: 'Natural Earth',
         usage: usages.naturalEarth,
-        licence: 'Public domain',
+        license: 'Public domain',
         url: 'https://www.naturalearthdata.com/',
       },
       {
         name: 'Unicode CLDR',
         usage: usages.cldr,
-        licence: 'Unicode License',
+        license: 'Unicode License',
         url: 'https://cldr.unicode.org/',
       },
     ],
@@ -49,7 +49,7 @@ export const CREDIT_SECTIONS: { title: string; credits: Credit[] }[] = [
       {
         name: 'Google’s address data',
         usage: usages.addressData,
-        licence: 'CC BY 4.0',
+        license: 'CC BY 4.0',
         url: 'https://github.com/google/libaddressinput',
       },
     ],

@@ -22,6 +22,8 @@ export interface DeviceAdapters {
   getRandomBytes(byteCount: number): Uint8Array;
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
+  /** Overrides the appearance of what the system draws. `unspecified` removes the override. */
+  setColorScheme(this: void, scheme: 'light' | 'dark' | 'unspecified'): void;
   backgroundTask: BackgroundTask;
   camera: Camera;
   connectivity: Connectivity;

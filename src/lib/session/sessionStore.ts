@@ -37,6 +37,8 @@ export function createSessionStore(services: AppServices): SessionStore {
       const scope: UserScope = await openUserScope(services, { userId: user.id, token }, () => {
         get().endSession(scope, 'expired').catch(crashReporter.recordError);
       });
+      // Work that outlived the previous session can have written to the cache since it ended.
+      services.queryClient.clear();
       set({ status: 'signedIn', user, scope });
     }
 
@@ -44,8 +46,9 @@ export function createSessionStore(services: AppServices): SessionStore {
       const { scope } = get();
       if (!scope) return;
       set({ status, user: null, scope: null });
-      await scope.close();
+      // Before Sign in mounts: a query that is cleared in flight stays pending forever.
       services.queryClient.clear();
+      await scope.close();
     }
 
     return {

@@ -2,13 +2,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getDeviceTimeZone, getZonedDate } from '@/lib/time/timeZones';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { IconButton } from '@/shared/components/IconButton';
 import { ListRow } from '@/shared/components/ListRow';
 import { strings } from '@/shared/constants/strings';
 import { spacing } from '@/shared/constants/theme';
 import { formatDate } from '@/shared/utils/dateFormat';
+import { getDeviceDate } from '@/shared/utils/deviceTime';
 
 import { useRemoveMethod } from '../hooks/useSignInMethods';
 import type { SignInMethod } from '../types';
@@ -25,7 +25,7 @@ export function MethodRow({ method, isRemovable }: MethodRowProps): ReactNode {
   const closeSheet = (): void => setIsSheetOpen(false);
   const texts = strings.auth.methods;
   const name = strings.auth.providers[method.provider];
-  const addedDate = getZonedDate(Date.parse(method.createdAt), getDeviceTimeZone());
+  const addedDate = getDeviceDate(Date.parse(method.createdAt));
   const description = method.label ?? texts.addedOn(formatDate(addedDate));
 
   return (

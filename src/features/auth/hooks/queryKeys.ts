@@ -1,4 +1,4 @@
-export const authKeys = {
+export const authQueryKeys = {
   optionalProviders: ['auth', 'optionalProviders'] as const,
   signInMethods: ['auth', 'signInMethods'] as const,
 };

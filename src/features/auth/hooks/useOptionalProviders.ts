@@ -4,13 +4,13 @@ import { createApiClient, readData } from '@/lib/api/client';
 import { useAdapters } from '@/lib/runtime';
 
 import type { OptionalProvider } from '../types';
-import { authKeys } from './queryKeys';
+import { authQueryKeys } from './queryKeys';
 
 /** Lists the providers besides e-mail that both the server and this build support. */
 export function useOptionalProviders(): UseQueryResult<OptionalProvider[]> {
   const adapters = useAdapters();
   return useQuery({
-    queryKey: authKeys.optionalProviders,
+    queryKey: authQueryKeys.optionalProviders,
     async queryFn() {
       const configured = await readData(createApiClient(adapters).GET('/auth/methods'));
       const providers: OptionalProvider[] = [];

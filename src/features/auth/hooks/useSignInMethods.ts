@@ -15,16 +15,16 @@ import { playSuccessHaptic } from '@/shared/utils/haptics';
 
 import { addFacebookMethod, addPasskeyMethod } from '../services/providerLinking';
 import type { OptionalProvider, SignInMethod } from '../types';
-import { authKeys } from './queryKeys';
+import { authQueryKeys } from './queryKeys';
 
 function refetchMethods({ queryClient }: UserScope): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: authKeys.signInMethods });
+  return queryClient.invalidateQueries({ queryKey: authQueryKeys.signInMethods });
 }
 
 export function useSignInMethods(): UseQueryResult<SignInMethod[]> {
   const { api } = useUserScope();
   return useQuery({
-    queryKey: authKeys.signInMethods,
+    queryKey: authQueryKeys.signInMethods,
     queryFn: async () => (await readData(api.GET('/me/sign-in-methods'))).items,
   });
 }

@@ -9,7 +9,6 @@ import { Text } from '@/shared/components/Text';
 import { strings } from '@/shared/constants/strings';
 import { spacing } from '@/shared/constants/theme';
 
-import { SignedOutQueryProvider } from '../components/SignedOutQueryProvider';
 import { SignInButtons } from '../components/SignInButtons';
 
 export function SignInScreen(): ReactNode {
@@ -26,9 +25,7 @@ export function SignInScreen(): ReactNode {
         </Text>
       </View>
       {status === 'expired' && <Banner message={strings.auth.sessionExpired} />}
-      <SignedOutQueryProvider>
-        <SignInButtons />
-      </SignedOutQueryProvider>
+      <SignInButtons />
       <Text variant="caption" color="textSecondary" align="center">
         {strings.auth.privacyNote}
       </Text>

@@ -7,6 +7,7 @@ import {
 } from '@dev/jest/accountFlows';
 import { fillField, press, renderApp, screen } from '@dev/jest/renderApp';
 import { createPhone, createSignedInPhone, testServer } from '@dev/jest/testPhone';
+import { createDeferred } from '@dev/testing/createDeferred';
 import { createServerTrip } from '@dev/testing/serverTrips';
 import { generateEmail, readSignInCode, signInTestAccount } from '@dev/testing/testAccount';
 import { router } from 'expo-router';
@@ -221,11 +222,17 @@ describe('passkey', () => {
 test('offers the providers if an expired session closes while they load', async () => {
   const { phone, account } = await createSignedInPhone();
   await account.api.POST('/auth/logout');
-  const { runtime } = renderApp(phone);
+  const providersRequest = createDeferred();
+  const { openDatabase } = phone.sqlite;
+  phone.sqlite.openDatabase = async (name) => {
+    const connection = await openDatabase(name);
+    return { ...connection, close: () => providersRequest.promise.then(connection.close) };
+  };
   phone.connectivity.setInterceptor(async (request, forward) => {
-    if (request.url.endsWith('/auth/methods')) runtime.queryClient.clear();
+    if (request.url.endsWith('/auth/methods')) providersRequest.resolve();
     return forward();
   });
+  renderApp(phone);
 
   await screen.findByText(/Please sign in again/);
 

@@ -16,11 +16,11 @@ export function CreditsScreen(): ReactNode {
       <Text color="textSecondary">{texts.message}</Text>
       {CREDIT_SECTIONS.map(({ title, credits }) => (
         <ListSection key={title} title={title}>
-          {credits.map(({ name, usage, licence, url }) => (
+          {credits.map(({ name, usage, license, url }) => (
             <WebLinkRow
               key={name}
               label={name}
-              description={texts.description(usage, licence)}
+              description={texts.description(usage, license)}
               url={url}
             />
           ))}

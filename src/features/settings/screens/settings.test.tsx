@@ -232,8 +232,9 @@ describe('Delete account', () => {
 });
 
 test('the chosen appearance applies to native controls', async () => {
-  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
-  await openSettings();
+  const { phone } = await createSignedInPhone();
+  const setColorScheme = jest.spyOn(phone, 'setColorScheme');
+  renderApp(phone, '/settings');
 
   await press(/Appearance/);
   await press('Dark');

@@ -49,6 +49,16 @@ test('another user neither sees nor sends the data of an expired session', async
   expect(network.listRequests(/^PUT/)).toEqual([]);
 });
 
+test('the next session does not see a query result that arrived after the previous one ended', async () => {
+  const { scope, sessionStore } = await startSyncClient();
+  await sessionStore.getState().endSession(scope);
+  scope.queryClient.setQueryData(['lateResult'], 'of the previous user');
+
+  await sessionStore.getState().startSession(await signInTestAccount(testServer));
+
+  expect(scope.queryClient.getQueryData(['lateResult'])).toBeUndefined();
+});
+
 test('a delayed 401 does not end the next session', async () => {
   const { account, sessionStore, scope, network } = await startSyncClient();
   await account.api.POST('/auth/logout');

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytes } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
+import { Appearance } from 'react-native';
 
 import type { DeviceAdapters } from '../adapters';
 import { createNativeBackgroundTask } from './backgroundTask';
@@ -23,6 +24,7 @@ export function createDeviceAdapters(): DeviceAdapters {
     fetch: (request, options) => fetch(request, options),
     getRandomBytes,
     openSettings,
+    setColorScheme: Appearance.setColorScheme,
     backgroundTask: createNativeBackgroundTask(),
     camera: createNativeCamera(),
     connectivity: createNativeConnectivity(),

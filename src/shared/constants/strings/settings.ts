@@ -21,7 +21,7 @@ export const settingsStrings = {
     places: 'Places and maps',
     addresses: 'Addresses',
     fonts: 'Typefaces',
-    description: (usage: string, licence: string) => `${usage} · ${licence}`,
+    description: (usage: string, license: string) => `${usage} · ${license}`,
     usages: {
       geoNames: 'City and region names',
       openStreetMap: 'Time zones and borders, through timezone-boundary-builder',
