@@ -6,6 +6,8 @@ import type { FakeAdapters } from '../fakes/createFakeAdapters';
 
 // The router's mock of Reanimated lacks functions that the list and toast libraries call.
 jest.dontMock('react-native-reanimated');
+// An import would be hoisted, and would bind the toast library to that mock.
+const { toast } = jest.requireActual('sonner-native');
 configure({ asyncUtilTimeout: 20_000 });
 
 export { screen };
@@ -24,6 +26,8 @@ export function renderApp(phone: FakeAdapters, initialUrl = '/') {
 
   async function stopApp() {
     runningApps.delete(stopApp);
+    // Toasts and their timers are global, and would outlive the app.
+    toast.dismiss();
     unmount();
     await runtime.sessionStore.getState().scope?.close();
   }
