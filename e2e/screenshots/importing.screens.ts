@@ -156,3 +156,30 @@ test('camera', async ({ app, page }) => {
   await app.press('Retake');
   await app.capture('camera-denied');
 });
+
+test('questions before unsaved work is dropped', async ({ app, page }) => {
+  await openEmptyTrip(app);
+  await app.press('Add Spot');
+  await app.press('Camera', 'tab');
+  await app.press('Allow camera access');
+  await app.press('Take photo');
+  await app.waitForText('Use photo');
+  await app.press('Library', 'tab');
+  await app.press(/^Select day.*19 Jun/);
+  await app.press(/^Continue with/);
+  await app.capture('library-discard-capture');
+
+  await app.press('Discard and continue');
+  await app.press('Warm', 'radio');
+  await app.capture('editor-importing-edited');
+  await app.press('Apply');
+  await app.press(/^Edit$/);
+  await app.press('Apply');
+  await app.capture('editor-importing-revert');
+
+  await app.press('Cancel');
+  await page.evaluate(() => (window.waypostFakes.files.getAvailableBytes = () => 0));
+  await app.press(/^Save all/);
+  await app.press('Done');
+  await app.capture('library-failures-discard');
+});

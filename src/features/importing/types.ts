@@ -60,6 +60,8 @@ export interface ImportFailure extends Pick<SpotDraft, 'asset' | 'thumbnailUri'>
 export interface ImportProgress {
   completedCount: number;
   totalCount: number;
+  /** Set if one operation both reads and saves the photos. It is at least `completedCount`. */
+  readCount?: number;
 }
 
 export interface ProgressOptions {

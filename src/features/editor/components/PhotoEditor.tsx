@@ -16,7 +16,7 @@ export function PhotoEditor({ sourceUri, ...props }: PhotoEditorProps): ReactNod
   return (
     <EditorPlaceholder
       title={props.title}
-      accessory={props.accessory}
+      accessory={props.renderAccessory?.(null)}
       error={error}
       onRetry={refetch}
       onClose={props.onClose}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { EditRecipe } from '@/lib/database/types';
 import { Button } from '@/shared/components/Button';
 import { Chip } from '@/shared/components/Chip';
+import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { DiscardSheet } from '@/shared/components/DiscardSheet';
 import { strings } from '@/shared/constants/strings';
 import { sizes } from '@/shared/constants/theme';
@@ -19,13 +20,12 @@ import { EditorPreview } from './EditorPreview';
 import { FilterPanel } from './FilterPanel';
 import { ToolTabs } from './ToolTabs';
 
-export interface RecipeEditorProps extends Pick<
-  EditorFrameProps,
-  'title' | 'accessory' | 'onClose'
-> {
+export interface RecipeEditorProps extends Pick<EditorFrameProps, 'title' | 'onClose'> {
   images: PreviewImages;
-  /** Offered as "Restore last edit". */
+  /** Offered as "Restore last edit". Applying the original in its place needs a confirmation. */
   lastRecipe?: EditRecipe | null;
+  /** Renders a chip above the photo. `recipe` is what `onApply` would receive. */
+  renderAccessory?: (recipe: EditRecipe | null) => ReactNode;
   isApplying?: boolean;
   /** `recipe` is null if the photo is left as the original. */
   onApply: (recipe: EditRecipe | null) => void;
@@ -35,7 +35,7 @@ export function RecipeEditor({
   images,
   title,
   lastRecipe,
-  accessory,
+  renderAccessory,
   isApplying,
   onApply,
   onClose,
@@ -43,8 +43,15 @@ export function RecipeEditor({
   const draft = useRecipeDraft(images.size);
   const [tool, setTool] = useState<EditorTool>('filters');
   const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
+  const [isRevertSheetOpen, setIsRevertSheetOpen] = useState(false);
   const { recipe, isComparing, updateRecipe } = draft;
   const isEdited = hasChanges(recipe);
+  const editedRecipe = isEdited ? recipe : null;
+
+  function requestApply(): void {
+    if (lastRecipe && !isEdited) setIsRevertSheetOpen(true);
+    else onApply(editedRecipe);
+  }
 
   function requestClose(): void {
     if (isApplying) return;
@@ -62,7 +69,7 @@ export function RecipeEditor({
       title={title}
       accessory={
         <>
-          {accessory}
+          {renderAccessory?.(editedRecipe)}
           {lastRecipe && (
             <Chip
               label={strings.editor.restoreLastEdit}
@@ -77,7 +84,7 @@ export function RecipeEditor({
           variant="link"
           label={strings.editor.apply}
           isBusy={isApplying}
-          onPress={() => onApply(isEdited ? recipe : null)}
+          onPress={requestApply}
         />
       }
       footer={<ToolTabs selectedTool={tool} onSelect={selectTool} />}
@@ -124,6 +131,18 @@ export function RecipeEditor({
             onClose();
           }}
           onClose={() => setIsDiscardSheetOpen(false)}
+        />
+      )}
+      {isRevertSheetOpen && (
+        <ConfirmSheet
+          title={strings.editor.revert.title}
+          message={strings.editor.revert.message}
+          confirmLabel={strings.editor.revert.confirm}
+          onConfirm={() => {
+            setIsRevertSheetOpen(false);
+            onApply(null);
+          }}
+          onClose={() => setIsRevertSheetOpen(false)}
         />
       )}
     </EditorFrame>

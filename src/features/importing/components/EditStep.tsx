@@ -22,12 +22,30 @@ export function EditStep({ store, draft }: EditStepProps): ReactNode {
   const state = useStore(store);
   const { drafts, draftIndex } = state;
   const applyEdit = useImportAction((recipe: EditRecipe | null) => store.applyEdit(draft, recipe));
-  const saveAll = useImportAction(store.saveAll);
+  const saveAll = useImportAction((recipe: EditRecipe | null) =>
+    store.saveAllWithEdit(draft, recipe),
+  );
+  const isBusy = applyEdit.isPending || saveAll.isPending;
 
   function closeEditor(): void {
-    const isStarted = drafts.some((other) => other.hasOpenedDescribe || other.savedSpot);
+    const isStarted = drafts.some(
+      (other) => other.hasOpenedDescribe || other.edit || other.savedSpot,
+    );
     if (isStarted) store.openDescribe(draftIndex);
     else store.returnToPicker();
+  }
+
+  function renderSaveAllChip(recipe: EditRecipe | null): ReactNode {
+    const unsavedDrafts = listUnsavedDrafts(state);
+    const hasEdits = recipe !== null || unsavedDrafts.some((other) => other.edit);
+    const formatLabel = hasEdits ? texts.saveAllWithEdits : texts.saveAll;
+    return (
+      <Chip
+        label={formatLabel(unsavedDrafts.length)}
+        disabled={isBusy}
+        onPress={() => saveAll.mutate(recipe)}
+      />
+    );
   }
 
   return (
@@ -35,14 +53,8 @@ export function EditStep({ store, draft }: EditStepProps): ReactNode {
       sourceUri={draft.sourceUri}
       title={texts.title(draftIndex + 1, drafts.length)}
       lastRecipe={draft.edit?.recipe}
-      accessory={
-        <Chip
-          label={texts.saveAll(listUnsavedDrafts(state).length)}
-          disabled={applyEdit.isPending}
-          onPress={saveAll.mutate}
-        />
-      }
-      isApplying={applyEdit.isPending}
+      renderAccessory={renderSaveAllChip}
+      isApplying={isBusy}
       onApply={applyEdit.mutate}
       onClose={closeEditor}
     />

@@ -14,6 +14,7 @@ import { playSuccessHaptic } from '@/shared/utils/haptics';
 import { useImportAction } from '../hooks/useImportAction';
 import type { ImportStore } from '../services/importStore';
 import type { ImportFailure } from '../types';
+import { hasUnsavedInput } from '../utils/importState';
 import { ImportFailureList } from './ImportFailureList';
 import { ImportProgressView } from './ImportProgressView';
 
@@ -35,12 +36,16 @@ interface FinishStepProps {
 
 /** Returns to the trip, after listing the photos that failed, if any did. */
 export function FinishStep({ tripId, store }: FinishStepProps): ReactNode {
-  const { drafts, readFailures, saveFailures } = useStore(store);
+  const state = useStore(store);
+  const { drafts, readFailures, saveFailures } = state;
   const failures = [...readFailures, ...saveFailures];
   const isSuccess = failures.length === 0;
   const savedCount = drafts.filter((draft) => draft.isSaved).length;
+  const canRetrySave = saveFailures.some(isRetryable);
+  // Reading again replaces the drafts.
+  const canRetryRead = readFailures.some(isRetryable) && !hasUnsavedInput(state);
   const retry = useImportAction(() =>
-    saveFailures.some(isRetryable)
+    canRetrySave
       ? store.saveAll()
       : store.startWithAssets(readFailures.flatMap(({ asset }) => asset ?? [])),
   );
@@ -65,7 +70,7 @@ export function FinishStep({ tripId, store }: FinishStepProps): ReactNode {
 
   const footer = (
     <>
-      {failures.some(isRetryable) && (
+      {(canRetrySave || canRetryRead) && (
         <Button label={strings.common.tryAgain} variant="secondary" onPress={retry.mutate} />
       )}
       <Button label={strings.common.done} onPress={() => openTrip(tripId)} />

@@ -5,6 +5,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { ProgressBar } from '@/shared/components/ProgressBar';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollArea } from '@/shared/components/ScrollArea';
+import { Text } from '@/shared/components/Text';
 import { strings } from '@/shared/constants/strings';
 import { useBackButton } from '@/shared/hooks/useBackButton';
 
@@ -23,13 +24,20 @@ export function ImportProgressView({
   progress,
   onStop,
 }: ImportProgressViewProps): ReactNode {
-  const { completedCount, totalCount } = progress;
+  const { readCount, completedCount, totalCount } = progress;
+  // A photo that has been read but not saved counts as half.
+  const weightedCount = (completedCount + (readCount ?? completedCount)) / 2;
   useBackButton(onStop);
   return (
     <Screen footer={<Button label={texts.stop} variant="secondary" onPress={onStop} />}>
       <ScrollArea>
         <EmptyState title={title} message={texts.count(completedCount, totalCount)}>
-          <ProgressBar label={title} fraction={completedCount / Math.max(totalCount, 1)} />
+          <ProgressBar label={title} fraction={weightedCount / Math.max(totalCount, 1)} />
+          {readCount !== undefined && (
+            <Text variant="caption" color="textSecondary" align="center">
+              {texts.readCount(readCount)}
+            </Text>
+          )}
         </EmptyState>
       </ScrollArea>
     </Screen>

@@ -8,6 +8,7 @@ import { LibraryBrowser, useAssetSelection } from '@/features/library';
 import type { TripJournal } from '@/lib/journal/types';
 import { MAX_SPOTS_PER_TRIP } from '@/lib/limits';
 import { Button } from '@/shared/components/Button';
+import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { NavigationBar } from '@/shared/components/NavigationBar';
 import { Screen } from '@/shared/components/Screen';
@@ -39,6 +40,7 @@ interface PhotoPickerProps {
 /** The Library and Camera tabs. */
 export function PhotoPicker({ journal, store, capture }: PhotoPickerProps): ReactNode {
   const [source, setSource] = useState<keyof typeof texts.sources>('library');
+  const [isCaptureSheetOpen, setIsCaptureSheetOpen] = useState(false);
   const startWithAssets = useImportAction(store.startWithAssets);
   const startWithCapture = useImportAction(store.startWithCapture);
   const spots = journal.days.flatMap((day) => day.spots);
@@ -61,11 +63,24 @@ export function PhotoPicker({ journal, store, capture }: PhotoPickerProps): Reac
     );
   }
 
+  function requestImport(): void {
+    if (capture.data) setIsCaptureSheetOpen(true);
+    else startWithAssets.mutate(selection.assets);
+  }
+
+  function importWithoutCapture(): void {
+    setIsCaptureSheetOpen(false);
+    capture.reset();
+    startWithAssets.mutate(selection.assets);
+  }
+
+  function showCapture(): void {
+    setIsCaptureSheetOpen(false);
+    setSource('camera');
+  }
+
   const footer = source === 'library' && selection.assets.length > 0 && (
-    <Button
-      label={texts.continueWith(selection.assets.length)}
-      onPress={() => startWithAssets.mutate(selection.assets)}
-    />
+    <Button label={texts.continueWith(selection.assets.length)} onPress={requestImport} />
   );
   return (
     <Screen header={header} footer={footer}>
@@ -79,6 +94,17 @@ export function PhotoPicker({ journal, store, capture }: PhotoPickerProps): Reac
         <LibraryBrowser selection={selection} isAssetAdded={createAddedAssetPredicate(spots)} />
       ) : (
         <CameraPane capture={capture} onAccept={startWithCapture.mutate} />
+      )}
+      {isCaptureSheetOpen && (
+        <ConfirmSheet
+          title={texts.camera.discard.title}
+          message={texts.camera.discard.message}
+          confirmLabel={texts.camera.discard.confirm}
+          cancelLabel={texts.camera.discard.cancel}
+          isDestructive
+          onConfirm={importWithoutCapture}
+          onClose={showCapture}
+        />
       )}
     </Screen>
   );

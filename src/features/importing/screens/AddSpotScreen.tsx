@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,7 +12,9 @@ import { ImportSteps } from '../components/ImportSteps';
 import { PhotoPicker } from '../components/PhotoPicker';
 import { useCameraCapture } from '../hooks/useCameraCapture';
 import { useImportStore } from '../hooks/useImportStore';
-import { listUnsavedDrafts } from '../utils/importState';
+import { hasUnsavedInput, listUnsavedDrafts } from '../utils/importState';
+
+const texts = strings.importing;
 
 interface AddSpotFlowProps {
   journal: TripJournal;
@@ -21,17 +24,24 @@ function AddSpotFlow({ journal }: AddSpotFlowProps): ReactNode {
   const store = useImportStore(journal.trip.id);
   const step = useStore(store, (state) => state.step);
   const unsavedDraftCount = useStore(store, (state) => listUnsavedDrafts(state).length);
+  const isInputUnsaved = useStore(store, hasUnsavedInput);
   const capture = useCameraCapture();
   const isPicking = step === 'picking';
   const unsavedCount = isPicking && capture.data ? 1 : unsavedDraftCount;
 
   return (
     <View style={styles.container}>
-      <DiscardGuard
-        hasUnsavedChanges={unsavedCount > 0 && step !== 'finished'}
-        title={strings.importing.discard.title}
-        message={strings.importing.discard.message(unsavedCount)}
-      />
+      {/* The back swipe of iOS would compete with the Editor's sliders and crop frame. */}
+      <Stack.Screen options={{ gestureEnabled: step !== 'editing' }} />
+      {step === 'finished' ? (
+        <DiscardGuard hasUnsavedChanges={isInputUnsaved} {...texts.result.discard} />
+      ) : (
+        <DiscardGuard
+          hasUnsavedChanges={unsavedCount > 0}
+          title={texts.discard.title}
+          message={texts.discard.message(unsavedCount)}
+        />
+      )}
       {/* The picker stays mounted, so that going back keeps its selection and scroll offset. */}
       <View aria-hidden={!isPicking} collapsable={false} style={styles.container}>
         <PhotoPicker journal={journal} store={store} capture={capture} />

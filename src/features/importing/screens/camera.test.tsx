@@ -1,5 +1,7 @@
 import {
   arrangeImport,
+  buildLisbonPhotos,
+  continueWithAllPhotos,
   LISBON,
   saveWithoutEditing,
   waitForTripDetail,
@@ -7,7 +9,7 @@ import {
 import { press, screen } from '@dev/jest/renderApp';
 
 async function openCameraTab() {
-  const arrangement = await arrangeImport([], { timeZone: 'America/New_York' });
+  const arrangement = await arrangeImport(buildLisbonPhotos(1), { timeZone: 'America/New_York' });
   await arrangement.openAddSpot();
   await press('Camera', 'tab');
   return arrangement;
@@ -65,6 +67,32 @@ test('closing with an unsaved capture asks first', async () => {
   await press('Close');
 
   expect(await screen.findByText(/1 photo hasn’t been saved/)).toBeOnTheScreen();
+});
+
+describe('importing from the library with an unsaved capture', () => {
+  async function continueWithLibraryPhoto() {
+    await openViewfinder();
+    await press('Take photo');
+    await screen.findByText('Use photo');
+    await press('Library', 'tab');
+    await continueWithAllPhotos();
+  }
+
+  test('can return to the capture', async () => {
+    await continueWithLibraryPhoto();
+
+    await press('Back to my photo');
+
+    expect(await screen.findByRole('button', { name: 'Use photo' })).toBeOnTheScreen();
+  });
+
+  test('starts once the capture is discarded', async () => {
+    await continueWithLibraryPhoto();
+
+    await press('Discard and continue');
+
+    expect(await screen.findByText('Switch this trip to Lisbon time?')).toBeOnTheScreen();
+  });
 });
 
 test('a camera that fails to start can be retried', async () => {

@@ -62,6 +62,41 @@ describe('Describe', () => {
     expect(spot.editedMediaKey).not.toBe(spot.originalMediaKey);
   });
 
+  test('"Save all" in the Editor applies the edit on the screen to that photo only', async () => {
+    const { readSpots } = await startImport(buildLisbonPhotos(2));
+
+    await press('Mono', 'radio');
+    await finishImport('Save all 2, keep edits');
+
+    expect(await readSpots()).toMatchObject([
+      { editRecipe: { filter: 'mono' }, editedMediaKey: expect.any(String) },
+      { editRecipe: null },
+    ]);
+  });
+
+  test('applying no change over an earlier edit asks first', async () => {
+    await startImport(buildLisbonPhotos(1));
+    await press('Mono', 'radio');
+    await press('Apply');
+
+    await press('Edit');
+    await press('Apply');
+
+    expect(await screen.findByText('Go back to the original?')).toBeOnTheScreen();
+  });
+
+  test('"Done" after a failed save asks before it drops a description', async () => {
+    const { phone } = await openDescribe(buildLisbonPhotos(2));
+    await fillField('Description', 'Lost in Alfama');
+    phone.files.setAvailableBytes(0);
+    await press('Save all');
+
+    await press('Done');
+
+    expect(await screen.findByText('Discard what wasn’t added?')).toBeOnTheScreen();
+    await finishImport('Discard');
+  });
+
   test('"Save all" returns to a description that is too long', async () => {
     await openDescribe(buildLisbonPhotos(2));
     await fillField('Description', 'a'.repeat(1001));

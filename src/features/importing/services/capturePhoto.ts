@@ -1,10 +1,10 @@
 import type { ViewfinderHandle } from '@/lib/adapters/camera';
 import type { DeviceLocation } from '@/lib/adapters/deviceLocation';
 import type { Position } from '@/lib/geometry';
+import { findDiskFullError } from '@/lib/photos/diskSpace';
 import type { UserScope } from '@/lib/session/userScope';
 
 import type { CameraCapture } from '../types';
-import { findDiskFullError } from './photoErrors';
 
 /** After this, Describe offers the ways to add a location. */
 const POSITION_TIMEOUT_MS = 5000;

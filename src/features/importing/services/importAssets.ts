@@ -3,7 +3,7 @@ import type { UserScope } from '@/lib/session/userScope';
 import { splitIntoChunks } from '@/shared/utils/chunks';
 
 import { MAX_PHOTOS_PER_IMPORT } from '../constants';
-import type { ImportResult, ProgressOptions, SpotDraft } from '../types';
+import type { ImportProgress, ImportResult, ProgressOptions, SpotDraft } from '../types';
 import { findTimeIssues } from '../utils/timeIssues';
 import { readAssetDrafts } from './readDrafts';
 import { saveDrafts } from './saveDrafts';
@@ -33,8 +33,18 @@ export async function importAssets(
   { signal, onProgress }: ProgressOptions = {},
 ): Promise<ImportResult> {
   const result: ImportResult = { savedCount: 0, failures: [] };
+  let progress = { readCount: 0, completedCount: 0, totalCount: assets.length };
+
+  function reportProgress(changes: Partial<ImportProgress>): void {
+    progress = { ...progress, ...changes };
+    onProgress?.(progress);
+  }
+
   for (const batch of splitIntoChunks(assets, MAX_PHOTOS_PER_IMPORT)) {
-    const { drafts, failures: readFailures } = await readAssetDrafts(scope, batch, { signal });
+    const { drafts, failures: readFailures } = await readAssetDrafts(scope, batch, {
+      signal,
+      onProgress: () => reportProgress({ readCount: progress.readCount + 1 }),
+    });
     if (signal?.aborted) break;
     result.failures.push(...readFailures);
 
@@ -44,7 +54,7 @@ export async function importAssets(
       signal,
       onSaved: () => (result.savedCount += 1),
       onProgress: ({ completedCount }) =>
-        onProgress?.({ completedCount: previousCount + completedCount, totalCount: assets.length }),
+        reportProgress({ completedCount: previousCount + completedCount }),
     });
     result.failures.push(...saveFailures);
   }

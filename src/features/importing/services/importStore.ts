@@ -45,6 +45,8 @@ export interface ImportStore extends StoreApi<ImportState> {
   saveDraft(draftId: string): Promise<void>;
   /** Requests the save of every unsaved draft. */
   saveAll(): Promise<void>;
+  /** Gives `draft` the edit `recipe` before `saveAll`. With null, it keeps its earlier edit. */
+  saveAllWithEdit(draft: SpotDraft, recipe: EditRecipe | null): Promise<void>;
   /** Asks the next open question of the requested save or, with none left, commits it. */
   continueSave(): Promise<void>;
   dismissQuestion(): void;
@@ -90,6 +92,18 @@ export function createImportStore(
       drafts,
       readFailures: failures,
     });
+  }
+
+  async function storeEdit(draft: SpotDraft, recipe: EditRecipe | null): Promise<void> {
+    try {
+      const edit = recipe && {
+        recipe,
+        photo: await storeEditedPhoto(scope, draft.sourceUri, recipe),
+      };
+      setState(changeDraft(getState(), draft.id, { edit }));
+    } catch (error) {
+      throw classifyPhotoError(scope, error);
+    }
   }
 
   function recordSave(draft: SpotDraft, savedSpot: SavedSpot): void {
@@ -149,21 +163,17 @@ export function createImportStore(
     openEditor: () => setState({ step: 'editing' }),
     openDescribe: (draftIndex) => setState(openDescribe(getState(), draftIndex)),
     async applyEdit(draft, recipe) {
-      try {
-        const edit = recipe && {
-          recipe,
-          photo: await storeEditedPhoto(scope, draft.sourceUri, recipe),
-        };
-        setState(changeDraft(getState(), draft.id, { edit }));
-      } catch (error) {
-        throw classifyPhotoError(scope, error);
-      }
+      await storeEdit(draft, recipe);
       if (getState().step === 'editing') setState(openDescribe(getState(), getState().draftIndex));
     },
     changeDraft: (draftId, changes) => setState(changeDraft(getState(), draftId, changes)),
     removeCurrentDraft: () => setState(removeCurrentDraft),
     saveDraft: requestSave,
     saveAll: () => requestSave(null),
+    async saveAllWithEdit(draft, recipe) {
+      if (recipe) await storeEdit(draft, recipe);
+      await requestSave(null);
+    },
     continueSave: () => requestSave(getState().requestedDraftId),
     dismissQuestion: () => setState({ question: null }),
     stopProcessing() {

@@ -6,7 +6,7 @@ import type { SpotTime } from '@/lib/time/spotTime';
 import { getDeviceTimeZone, getOffsetMinutes } from '@/lib/time/timeZones';
 
 import type { CameraCapture, ImportFailure, ProgressOptions, SpotDraft } from '../types';
-import { getPhotoTime, readPhotoMetadata } from '../utils/photoMetadata';
+import { getPhotoTime, type PhotoMetadata, readPhotoMetadata } from '../utils/photoMetadata';
 import { classifyPhotoError } from './photoErrors';
 import { processPhotos } from './processPhotos';
 
@@ -40,10 +40,22 @@ function buildDeviceTime(instantMs: number): SpotTime {
   };
 }
 
+async function readFileMetadata(scope: UserScope, uri: string): Promise<PhotoMetadata> {
+  const { files, imageProcessor } = scope.adapters;
+  const bytes = await files.readUri(uri);
+  try {
+    return readPhotoMetadata(bytes);
+  } catch {
+    // The phone decodes more formats than the EXIF reader parses. This throws for a non-image.
+    const image = await imageProcessor.decodeImage(uri);
+    image.release();
+    return { clockTimeMs: null, utcOffsetMinutes: null, position: null };
+  }
+}
+
 async function readAssetDraft(scope: UserScope, asset: LibraryAsset): Promise<SpotDraft> {
-  const { files, photoLibrary } = scope.adapters;
-  const sourceUri = await photoLibrary.getAssetFileUri(asset.id);
-  const metadata = readPhotoMetadata(await files.readUri(sourceUri));
+  const sourceUri = await scope.adapters.photoLibrary.getAssetFileUri(asset.id);
+  const metadata = await readFileMetadata(scope, sourceUri);
   // The library also has a position that Android redacts from the file, or that the user added.
   const position = metadata.position ?? (await readAssetPosition(scope, asset.id));
   const exifTime = getPhotoTime({ ...metadata, position });

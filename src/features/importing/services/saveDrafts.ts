@@ -1,11 +1,12 @@
 import { AppError } from '@/lib/errors';
 import { createSpot, type NewSpot, updateSpots } from '@/lib/journal/spotEdits';
+import { findDiskFullError } from '@/lib/photos/diskSpace';
 import { type StoredPhoto, storePhoto } from '@/lib/photos/photoFiles';
 import type { UserScope } from '@/lib/session/userScope';
 
 import { descriptionSchema } from '../schema';
 import type { ImportFailure, ProgressOptions, SavedSpot, SpotDraft } from '../types';
-import { classifyPhotoError, findDiskFullError } from './photoErrors';
+import { classifyPhotoError } from './photoErrors';
 import { processPhotos } from './processPhotos';
 
 interface SaveOptions extends ProgressOptions {

@@ -31,6 +31,13 @@ export function listUnsavedDrafts({ drafts }: ImportState): SpotDraft[] {
   return drafts.filter((draft) => !draft.isSaved);
 }
 
+/** Returns whether an unsaved draft may hold what another import could not read from the library. */
+export function hasUnsavedInput(state: ImportState): boolean {
+  return listUnsavedDrafts(state).some(
+    (draft) => draft.asset === null || draft.edit !== null || draft.hasOpenedDescribe,
+  );
+}
+
 export function listRequestedDrafts(state: ImportState): SpotDraft[] {
   const { requestedDraftId } = state;
   return listUnsavedDrafts(state).filter(({ id }) => !requestedDraftId || id === requestedDraftId);

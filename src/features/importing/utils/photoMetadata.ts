@@ -46,7 +46,7 @@ function readTags(bytes: Uint8Array): ExpandedTags {
   }
 }
 
-/** Reads the EXIF time and position of an image file. Throws if `bytes` are not an image. */
+/** Reads the EXIF time and position of an image file. Throws if its format is unsupported. */
 export function readPhotoMetadata(bytes: Uint8Array): PhotoMetadata {
   const { exif, gps } = readTags(bytes);
   return {

@@ -1,12 +1,10 @@
 import { Stack } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { EditorPlaceholder, PhotoEditor } from '@/features/editor';
 import type { EditRecipe, Spot } from '@/lib/database/types';
-import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { TripJournalLoader } from '@/shared/components/TripJournalLoader';
 import { strings } from '@/shared/constants/strings';
-import { ThemeContext } from '@/shared/theme/ThemeContext';
 import { goBack } from '@/shared/utils/navigation';
 
 import { MissingSpot } from '../components/MissingSpot';
@@ -23,43 +21,25 @@ interface SpotPhotoEditorProps {
 function SpotPhotoEditor({ spot }: SpotPhotoEditorProps): ReactNode {
   const { data: originalUri, error, refetch } = useOriginalPhotoUri(spot);
   const applySpotRecipe = useApplySpotRecipe(spot);
-  const [isRevertSheetOpen, setIsRevertSheetOpen] = useState(false);
   const title = strings.spots.editPhoto;
 
   function saveRecipe(recipe: EditRecipe | null): void {
-    applySpotRecipe.mutate(recipe, { onSuccess: goBack });
-  }
-
-  function requestApply(recipe: EditRecipe | null): void {
     if (recipe === spot.editRecipe) goBack();
-    else if (recipe === null) setIsRevertSheetOpen(true);
-    else saveRecipe(recipe);
+    else applySpotRecipe.mutate(recipe, { onSuccess: goBack });
   }
 
   if (!originalUri) {
     return <EditorPlaceholder title={title} error={error} onRetry={refetch} onClose={goBack} />;
   }
   return (
-    <ThemeContext value="dark">
-      <PhotoEditor
-        sourceUri={originalUri}
-        title={title}
-        lastRecipe={spot.editRecipe}
-        isApplying={applySpotRecipe.isPending}
-        onApply={requestApply}
-        onClose={goBack}
-      />
-      {isRevertSheetOpen && (
-        <ConfirmSheet
-          title={strings.editor.revert.title}
-          message={strings.editor.revert.message}
-          confirmLabel={strings.editor.revert.confirm}
-          isBusy={applySpotRecipe.isPending}
-          onConfirm={() => saveRecipe(null)}
-          onClose={() => setIsRevertSheetOpen(false)}
-        />
-      )}
-    </ThemeContext>
+    <PhotoEditor
+      sourceUri={originalUri}
+      title={title}
+      lastRecipe={spot.editRecipe}
+      isApplying={applySpotRecipe.isPending}
+      onApply={saveRecipe}
+      onClose={goBack}
+    />
   );
 }
 

@@ -32,11 +32,19 @@ export const importingStrings = {
     capturedPhoto: 'The photo you took',
     retake: 'Retake',
     usePhoto: 'Use photo',
+    discard: {
+      title: 'Discard the photo you took?',
+      message: 'It isn’t in your trip or your photo library yet, so it would be gone for good.',
+      confirm: 'Discard and continue',
+      cancel: 'Back to my photo',
+    },
   },
   edit: {
     title: (number: number, count: number) => (count > 1 ? `Edit · ${number} of ${count}` : 'Edit'),
     saveAll: (count: number) =>
       count > 1 ? `Save all ${count} without editing` : 'Save without editing',
+    saveAllWithEdits: (count: number) =>
+      count > 1 ? `Save all ${count}, keep edits` : 'Save with edits',
   },
   describe: {
     title: (number: number, count: number) =>
@@ -87,6 +95,7 @@ export const importingStrings = {
   progress: {
     titles: { reading: 'Reading your photos', saving: 'Adding to your trip' },
     count: (completedCount: number, totalCount: number) => `${completedCount} of ${totalCount}`,
+    readCount: (count: number) => `${photoCount(count)} read`,
     stop: 'Stop',
   },
   result: {
@@ -95,6 +104,11 @@ export const importingStrings = {
     noneAdded: 'Nothing was added to your trip.',
     othersAdded: (count: number) =>
       count > 1 ? `The other ${count} are in your trip.` : 'The other one is in your trip.',
+    discard: {
+      title: 'Discard what wasn’t added?',
+      message:
+        'Its descriptions and edits will be lost, and so will a photo taken with the camera here.',
+    },
   },
   discard: {
     title: 'Stop adding photos?',
