@@ -12,6 +12,7 @@ export const postcardQueryKeys = {
   orderList: ['postcards', 'orders', 'list'] as const,
   order: (postcardId: string) => ['postcards', 'orders', 'detail', postcardId] as const,
   quota: ['postcards', 'orders', 'quota'] as const,
+  wasOrdered: (draftId: string) => ['postcards', 'wasOrdered', draftId] as const,
   addressRules: ['postcards', 'addressRules'] as const,
   notificationPoll: ['postcards', 'notificationPoll'] as const,
 };

@@ -18,6 +18,7 @@ import { useErrorToast } from '@/shared/hooks/useErrorToast';
 
 import {
   cancelOrder,
+  checkOrderExists,
   fetchOrder,
   fetchOrderPage,
   fetchQuota,
@@ -55,6 +56,17 @@ export function useOrder(
     queryFn: () => fetchOrder(scope, postcardId),
     refetchInterval: ({ state }) => getRefetchIntervalMs(state.data ? [state.data] : []),
     enabled: !isCacheOnly,
+  });
+}
+
+/** Whether `draftId` was already an order when the caller mounted. Sending it later changes nothing. */
+export function useWasOrdered(draftId: string): UseQueryResult<boolean> {
+  const scope = useUserScope();
+  return useQuery({
+    queryKey: postcardQueryKeys.wasOrdered(draftId),
+    queryFn: () => checkOrderExists(scope, draftId),
+    staleTime: 'static',
+    gcTime: 0,
   });
 }
 

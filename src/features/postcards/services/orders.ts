@@ -1,4 +1,5 @@
 import { readData } from '@/lib/api/client';
+import { ApiError } from '@/lib/errors';
 import { invalidateOrderQueries } from '@/lib/postcards/queryKeys';
 import type { Postcard } from '@/lib/postcards/types';
 import type { UserScope } from '@/lib/session/userScope';
@@ -16,6 +17,16 @@ export function fetchOrderPage({ api }: UserScope, cursor: string | undefined): 
 
 export function fetchOrder({ api }: UserScope, id: string): Promise<Postcard> {
   return readData(api.GET('/postcards/{id}', { params: { path: { id } } }));
+}
+
+export async function checkOrderExists(scope: UserScope, id: string): Promise<boolean> {
+  try {
+    await fetchOrder(scope, id);
+    return true;
+  } catch (error) {
+    if (error instanceof ApiError && error.status === 404) return false;
+    throw error;
+  }
 }
 
 export function fetchQuota({ api }: UserScope): Promise<PostcardQuota> {

@@ -140,6 +140,7 @@ export const postcardsStrings = {
     cancelTitle: 'Cancel this order?',
     cancelMessage: 'It won’t be printed, and it won’t count towards your postcards.',
     keep: 'Keep order',
+    alreadyResent: 'You’ve already resent that postcard. This is the new order.',
     cancelTooLate: 'It’s too late to cancel this order.',
   },
   notifications: {
