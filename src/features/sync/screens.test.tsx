@@ -44,6 +44,17 @@ test('lists the first failed items with their reason, and counts the rest', asyn
   expect(screen.getByText('and 3 more')).toBeOnTheScreen();
 });
 
+test('the count of further failures opens the list of all of them', async () => {
+  await openSettingsWithRefusedPhotos(6);
+
+  await press('and 3 more');
+
+  const cardRowCount = 3;
+  expect(
+    await screen.findAllByText(STORAGE_FULL_REASON, { includeHiddenElements: true }),
+  ).toHaveLength(cardRowCount + 6);
+});
+
 test('"Retry now" resends an item after a permanent error', async () => {
   const acceptPhotos = await openSettingsWithRefusedPhotos(1);
   await screen.findByText('Photo · Lisbon Week');
