@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useProfileRefresh } from '@/features/account';
+import { usePendingDeletions, useProfileRefresh } from '@/features/account';
 import { usePendingTripLink } from '@/features/auth';
 import { useNativeAppearance } from '@/features/settings';
 import { useSessionState } from '@/lib/session/hooks';
@@ -13,6 +13,7 @@ export { CrashScreen as ErrorBoundary } from '@/features/settings';
 function RootStack(): ReactNode {
   const isSignedIn = useSessionState().status === 'signedIn';
   useProfileRefresh();
+  usePendingDeletions();
   usePendingTripLink();
 
   return (

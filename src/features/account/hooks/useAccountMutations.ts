@@ -1,12 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { toast } from 'sonner-native';
 
 import { useSessionState, useUserScope } from '@/lib/session/hooks';
-import { deleteUserData } from '@/lib/session/userScope';
 import { strings } from '@/shared/constants/strings';
 import { useErrorToast } from '@/shared/hooks/useErrorToast';
 
+import { deleteLocalAccount, deleteServerAccount } from '../services/accountDeletion';
 import { revokeToken } from '../services/revokeToken';
 
 /** Ends the session before any request, so that a slow or absent network cannot delay it. */
@@ -31,11 +30,9 @@ export function useDeleteAccount(): UseMutationResult<void, unknown, void> {
   const { endSession } = useSessionState();
   return useMutation({
     async mutationFn() {
-      await scope.api.DELETE('/me');
+      await deleteServerAccount(scope);
       await endSession(scope);
-      await deleteUserData(scope.adapters, scope.userId);
-      await scope.adapters.fileExporter.deleteArchive();
-      await Image.clearDiskCache();
+      await deleteLocalAccount(scope.adapters, scope.userId);
     },
     onSuccess: () => toast.success(strings.account.deletion.done),
     onError: useErrorToast(),
