@@ -1,7 +1,7 @@
 import type { ViewfinderHandle } from '@/lib/adapters/camera';
 import type { DeviceLocation } from '@/lib/adapters/deviceLocation';
 import type { Position } from '@/lib/geometry';
-import { findDiskFullError } from '@/lib/photos/diskSpace';
+import { requireDiskSpace } from '@/lib/photos/diskSpace';
 import type { UserScope } from '@/lib/session/userScope';
 
 import type { CameraCapture } from '../types';
@@ -23,8 +23,7 @@ export async function capturePhoto(
   scope: UserScope,
   viewfinder: ViewfinderHandle,
 ): Promise<CameraCapture> {
-  const diskFullError = findDiskFullError(scope);
-  if (diskFullError) throw diskFullError;
+  requireDiskSpace(scope);
   const takenAtMs = Date.now();
   const positionPromise = findDevicePosition(scope.adapters.location).catch(() => null);
   return { uri: await viewfinder.takePhoto(), takenAtMs, positionPromise };

@@ -1,6 +1,6 @@
 import { AppError } from '@/lib/errors';
 import { createSpot, type NewSpot, updateSpots } from '@/lib/journal/spotEdits';
-import { findDiskFullError } from '@/lib/photos/diskSpace';
+import { requireDiskSpace } from '@/lib/photos/diskSpace';
 import { type StoredPhoto, storePhoto } from '@/lib/photos/photoFiles';
 import type { UserScope } from '@/lib/session/userScope';
 
@@ -29,8 +29,7 @@ function buildSpotFields(draft: SpotDraft, originalPhoto: StoredPhoto): NewSpot 
 }
 
 async function storeOriginalPhoto(scope: UserScope, sourceUri: string): Promise<StoredPhoto> {
-  const diskFullError = findDiskFullError(scope);
-  if (diskFullError) throw diskFullError;
+  requireDiskSpace(scope);
   try {
     return await storePhoto(scope, sourceUri);
   } catch (error) {
