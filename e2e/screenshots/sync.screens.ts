@@ -55,6 +55,9 @@ test('sync status', async ({ app, page }) => {
   await app.press('Retry now');
   await app.waitForText(/and \d+ more/);
   await app.capture('settings-sync-failed');
+  await app.press(/and \d+ more/);
+  await app.capture('settings-sync-failed-all');
+  await app.press('Close');
 
   await setUploadOutcomes(page, ['accepted', 'accepted', 'accepted', 'invalid_photo', 'pending']);
   await app.press('Retry now');
