@@ -12,6 +12,10 @@ export interface SessionBinding {
   onUnauthorized(): void;
 }
 
+function throwNetworkError(cause: unknown): never {
+  throw new NetworkError(`request failed: ${String(cause)}`);
+}
+
 /**
  * Calls `send` and returns its successful response.
  * Throws ApiError for the server's error responses, and NetworkError for anything else.
@@ -23,9 +27,7 @@ export async function sendRequest(
 ): Promise<Response> {
   const timeoutSignal = AbortSignal.timeout(timeoutMs);
   const signal = session ? AbortSignal.any([timeoutSignal, session.signal]) : timeoutSignal;
-  const response = await send(signal).catch((error: unknown) => {
-    throw new NetworkError(`request failed: ${String(error)}`);
-  });
+  const response = await send(signal).catch(throwNetworkError);
 
   // A captive portal or a proxy can answer with any status, but never with this header.
   const serverTime = response.headers.get(SERVER_TIME_HEADER);
@@ -35,7 +37,8 @@ export async function sendRequest(
   session?.onServerTime(Number(serverTime));
   if (response.ok) return response;
 
-  const { code, message, fields } = (await response.json()) as ApiSchemas['ErrorResponse'];
+  const body: unknown = await response.json().catch(throwNetworkError);
+  const { code, message, fields } = body as ApiSchemas['ErrorResponse'];
   if (response.status === 401) session?.onUnauthorized();
   throw new ApiError(response.status, code, message, fields ?? {});
 }
