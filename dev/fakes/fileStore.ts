@@ -34,12 +34,6 @@ export function createInMemoryFileStore(sendRequest: Adapters['fetch']): InMemor
     getUri,
     readUri,
     hasFile: (path) => urisByPath.has(path),
-    listFileNames(directoryPath) {
-      const relativePaths = listPathsIn(directoryPath).map((path) =>
-        path.slice(directoryPath.length + 1),
-      );
-      return [...new Set(relativePaths.map((path) => path.replace(/\/.*/, '')))];
-    },
     getAvailableBytes: () => availableBytes,
     async writeTemporaryFile(bytes) {
       requireDiskSpace();
@@ -50,7 +44,6 @@ export function createInMemoryFileStore(sendRequest: Adapters['fetch']): InMemor
       requireDiskSpace();
       urisByPath.set(path, uri);
     },
-    deleteFile: async (path) => void urisByPath.delete(path),
     deleteDirectory: async (directoryPath) =>
       listPathsIn(directoryPath).forEach((path) => urisByPath.delete(path)),
     async uploadFile(path, url, { headers, signal }) {

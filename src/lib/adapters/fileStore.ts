@@ -7,7 +7,6 @@ export interface TransferOptions {
 export interface FileStore {
   getUri(path: string): string;
   hasFile(path: string): boolean;
-  listFileNames(directoryPath: string): string[];
   getAvailableBytes(): number;
   /** Reads any file that the app may open, inside the document directory or not. */
   readUri(uri: string): Promise<Uint8Array>;
@@ -16,7 +15,6 @@ export interface FileStore {
   deleteTemporaryFile(uri: string): Promise<void>;
   /** Moves the temporary file at `uri` to `path`, so that no partial file is ever at `path`. */
   moveFile(uri: string, path: string): Promise<void>;
-  deleteFile(path: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
   /** Sends the file as the body of a PUT request. Resolves on any HTTP status. */
   uploadFile(path: string, url: string, options: TransferOptions): Promise<Response>;

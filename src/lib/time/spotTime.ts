@@ -1,5 +1,5 @@
 import type { Spot } from '../database/types';
-import { getOffsetMinutesAtClockTime, MINUTE_MS } from './timeZones';
+import { getOffsetMinutes, getOffsetMinutesAtClockTime, MINUTE_MS } from './timeZones';
 
 /** With a null offset the time is floating: `takenAt` holds the clock time as if it were UTC. */
 export type SpotTime = Pick<Spot, 'takenAt' | 'utcOffsetMinutes'>;
@@ -20,4 +20,10 @@ export function getClockTimeMs(time: SpotTime): number {
 export function buildSpotTime(clockTimeMs: number, utcOffsetMinutes: number | null): SpotTime {
   const takenAt = new Date(clockTimeMs - (utcOffsetMinutes ?? 0) * MINUTE_MS).toISOString();
   return { takenAt, utcOffsetMinutes };
+}
+
+/** Returns the offset of `time` if it differs from that of `timeZone` at the same instant. */
+export function findDifferingOffset(time: SpotTime, timeZone: string): number | null {
+  const zoneOffset = getOffsetMinutes(Date.parse(time.takenAt), timeZone);
+  return time.utcOffsetMinutes === zoneOffset ? null : time.utcOffsetMinutes;
 }

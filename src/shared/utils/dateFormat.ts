@@ -1,7 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { getClockTimeMs, type SpotTime } from '@/lib/time/spotTime';
-import { getOffsetMinutes } from '@/lib/time/timeZones';
+import { findDifferingOffset, getClockTimeMs, type SpotTime } from '@/lib/time/spotTime';
 
 /** A YYYY-MM-DD date, or a clock time in epoch milliseconds. Both are read in UTC. */
 type ClockValue = string | number;
@@ -71,8 +70,6 @@ export function formatSpotTime(
   formatClockTime: (clockTimeMs: number) => string = formatTime,
 ): string {
   const text = formatClockTime(getClockTimeMs(time));
-  const offset = time.utcOffsetMinutes;
-  if (offset === null || offset === getOffsetMinutes(Date.parse(time.takenAt), tripTimeZone))
-    return text;
-  return `${text} (${formatUtcOffset(offset)})`;
+  const offset = findDifferingOffset(time, tripTimeZone);
+  return offset === null ? text : `${text} (${formatUtcOffset(offset)})`;
 }

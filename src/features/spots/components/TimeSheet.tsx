@@ -4,8 +4,13 @@ import { type ReactNode, useState } from 'react';
 
 import type { DateTimeInputProps } from '@/lib/adapters/dateTimePicker';
 import { useAdapters } from '@/lib/runtime';
-import { buildSpotTime, getClockTimeMs, type SpotTime } from '@/lib/time/spotTime';
-import { getOffsetMinutes, getOffsetMinutesAtClockTime } from '@/lib/time/timeZones';
+import {
+  buildSpotTime,
+  findDifferingOffset,
+  getClockTimeMs,
+  type SpotTime,
+} from '@/lib/time/spotTime';
+import { getOffsetMinutesAtClockTime } from '@/lib/time/timeZones';
 import { BottomSheet } from '@/shared/components/BottomSheet';
 import { Button } from '@/shared/components/Button';
 import { Chip } from '@/shared/components/Chip';
@@ -50,12 +55,6 @@ function PickerRow({ mode, clockTimeMs, onChange }: PickerRowProps): ReactNode {
       }
     />
   );
-}
-
-/** Returns the offset of `time` if it differs from that of `timeZone` at the same instant. */
-function findDifferingOffset(time: SpotTime, timeZone: string): number | null {
-  const zoneOffset = getOffsetMinutes(Date.parse(time.takenAt), timeZone);
-  return time.utcOffsetMinutes === zoneOffset ? null : time.utcOffsetMinutes;
 }
 
 interface TimeSheetProps {

@@ -14,7 +14,9 @@ import { getUserDirectory } from '@/lib/session/userScope';
 const DOWNLOAD = /^GET \/media/;
 
 function listStoredKeys({ adapters, userId }) {
-  return adapters.files.listFileNames(`${getUserDirectory(userId)}/photos`);
+  const prefix = `${getUserDirectory(userId)}/photos/`;
+  const paths = adapters.files.listPaths().filter((path) => path.startsWith(prefix));
+  return [...new Set(paths.map((path) => path.slice(prefix.length).split('/')[0]))];
 }
 
 describe('deleteUnusedFiles', () => {

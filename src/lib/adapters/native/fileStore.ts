@@ -15,10 +15,6 @@ export function createNativeFileStore(): FileStore {
   return {
     getUri: (path) => getFile(path).uri,
     hasFile: (path) => getFile(path).exists,
-    listFileNames(directoryPath) {
-      const directory = new Directory(Paths.document, directoryPath);
-      return directory.exists ? directory.list().map((entry) => entry.name) : [];
-    },
     getAvailableBytes: () => Paths.availableDiskSpace,
     readUri: (uri) => new File(uri).bytes(),
     async writeTemporaryFile(bytes) {
@@ -32,7 +28,6 @@ export function createNativeFileStore(): FileStore {
       destination.parentDirectory.create({ intermediates: true, idempotent: true });
       await new File(uri).move(destination, { overwrite: true });
     },
-    deleteFile: (path) => deleteIfPresent(getFile(path)),
     deleteDirectory: (path) => deleteIfPresent(new Directory(Paths.document, path)),
     async uploadFile(path, url, options) {
       const result = await getFile(path).upload(url, { ...options, httpMethod: 'PUT' });
