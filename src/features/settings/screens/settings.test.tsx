@@ -6,7 +6,6 @@ import { createServerTrip, uploadServerPhoto } from '@dev/testing/serverTrips';
 import { generateEmail, signInTestAccount } from '@dev/testing/testAccount';
 import { buildLibraryPhoto } from '@dev/testing/testPhotos';
 import { addTinySpot } from '@dev/testing/tinyPhotos';
-import { Appearance } from 'react-native';
 
 import { createTrip } from '@/lib/journal/tripEdits';
 

@@ -1,6 +1,5 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { FloatingBackButton } from '@/shared/components/FloatingBackButton';
 import { IconButton } from '@/shared/components/IconButton';
