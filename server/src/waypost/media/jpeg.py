@@ -1,6 +1,7 @@
 """Validates, strips and resizes JPEG data."""
 
 import re
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 
 from PIL import ExifTags, Image, ImageOps, JpegImagePlugin
@@ -21,6 +22,9 @@ _MARKER = re.compile(rb"\xff[^\x00\xd0-\xd7\xff]")
 # Comments and APPn segments, except the ICC profile and Adobe's, which define the colours.
 _METADATA_SEGMENT = re.compile(rb"\xff(?!\xe2..ICC_PROFILE|\xee..Adobe)[\xe0-\xef\xfe]", re.DOTALL)
 
+# The allocator keeps a bitmap's memory for each thread that has decoded one, so few threads do.
+_decoder_pool = ThreadPoolExecutor(max_workers=2)
+
 
 class PhotoTooLargeError(ApiError):
     def __init__(self) -> None:
@@ -29,13 +33,17 @@ class PhotoTooLargeError(ApiError):
 
 def sanitize_photo(data: bytes) -> bytes:
     """Returns `data` upright and without metadata. Raises a 422 error unless it decodes in full."""
+    return _decoder_pool.submit(_decode_and_strip, data).result()
+
+
+def _decode_and_strip(data: bytes) -> bytes:
     try:
         exif = JpegImagePlugin.JpegImageFile(BytesIO(data)).getexif()
         photo = _strip_metadata(data)
         image = _open_within_limits(photo)
         orientation = exif.get(ExifTags.Base.Orientation)
         if orientation not in _TRANSPOSED_ORIENTATIONS:
-            _verify_image_data(image)
+            image.load()
             return photo
         # exif_transpose serialises every tag and fails on a corrupt one, so it gets only this tag.
         image.getexif()[ExifTags.Base.Orientation] = orientation
@@ -68,12 +76,6 @@ def _open_within_limits(photo: bytes) -> Image.Image:
     if photo.count(_START_OF_SCAN) > MAX_SCAN_COUNT:
         raise ApiError(422, "invalid_photo", f"JPEG has over {MAX_SCAN_COUNT} scans")
     return image
-
-
-def _verify_image_data(image: Image.Image) -> None:
-    """Decodes every coefficient, but to the smallest scale: full-size pixels take up to 16 MB."""
-    image.draft(None, (1, 1))
-    image.load()
 
 
 def _strip_metadata(data: bytes) -> bytes:
