@@ -109,6 +109,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: spacing.screen,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
 }));

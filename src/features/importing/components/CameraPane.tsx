@@ -50,7 +50,7 @@ export function CameraPane({ capture, onAccept }: CameraPaneProps): ReactNode {
         onPress={capture.reset}
         style={styles.button}
       />
-      <Button label={texts.usePhoto} onPress={() => onAccept(photo)} style={styles.button} />
+      <Button label={texts.acceptPhoto} onPress={() => onAccept(photo)} style={styles.button} />
     </>
   );
   return (

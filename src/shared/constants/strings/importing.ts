@@ -31,7 +31,7 @@ export const importingStrings = {
     addLocation: 'Add my location to photos',
     capturedPhoto: 'The photo you took',
     retake: 'Retake',
-    usePhoto: 'Use photo',
+    acceptPhoto: 'Use photo',
     discard: {
       title: 'Discard the photo you took?',
       message: 'It isn’t in your trip or your photo library yet, so it would be gone for good.',
