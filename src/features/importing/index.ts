@@ -2,4 +2,4 @@ export { ImportFailureList } from './components/ImportFailureList';
 export { ImportProgressView } from './components/ImportProgressView';
 export { AddSpotScreen } from './screens/AddSpotScreen';
 export { importAssets } from './services/importAssets';
-export type { ImportFailure, ImportProgress, ImportResult } from './types';
+export type { ImportProgress, ImportResult } from './types';

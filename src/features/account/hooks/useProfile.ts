@@ -15,7 +15,7 @@ import { refreshProfile } from '../services/refreshProfile';
 import { uploadAvatar } from '../services/uploadAvatar';
 import type { ProfileFormValues } from '../types';
 
-const accountKeys = {
+const accountQueryKeys = {
   profile: (userId: string | undefined) => ['account', 'profile', userId] as const,
 };
 
@@ -24,7 +24,7 @@ export function useProfileRefresh(): void {
   const { sessionStore } = useRuntime();
   const { scope } = useSessionState();
   useQuery({
-    queryKey: accountKeys.profile(scope?.userId),
+    queryKey: accountQueryKeys.profile(scope?.userId),
     queryFn: scope ? () => refreshProfile(scope, sessionStore) : skipToken,
     notifyOnChangeProps: [],
   });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Skeleton } from '@/shared/components/Skeleton';
-import { strings } from '@/shared/constants/strings';
+import { SkeletonGroup } from '@/shared/components/SkeletonGroup';
 import { sizes, spacing } from '@/shared/constants/theme';
 import { createThemedStyles } from '@/shared/theme/createThemedStyles';
 
@@ -14,7 +14,7 @@ export function DayGridSkeleton(): ReactNode {
   const styles = useStyles();
   const row = <GridRow renderCell={() => <View style={styles.cell} />} />;
   return (
-    <View accessible aria-label={strings.common.loading} style={styles.grid}>
+    <SkeletonGroup style={styles.grid}>
       {Array.from({ length: DAY_COUNT }, (_, dayIndex) => (
         <View key={dayIndex}>
           <View style={styles.header}>
@@ -24,7 +24,7 @@ export function DayGridSkeleton(): ReactNode {
           {row}
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -1,13 +1,12 @@
 import type { LibraryAsset } from '@/lib/adapters/photoLibrary';
-import { MINUTE_MS } from '@/lib/time/timeZones';
 import { strings } from '@/shared/constants/strings';
 import { formatDate, formatDateTime, formatWeekdayDate } from '@/shared/utils/dateFormat';
+import { getDeviceClockTimeMs } from '@/shared/utils/deviceTime';
 
 /** Names a photo by its time on the device's clock. */
 export function formatAssetLabel({ createdAtMs }: LibraryAsset): string {
   if (createdAtMs === null) return strings.library.undatedPhotoLabel;
-  const clockTimeMs = createdAtMs - new Date(createdAtMs).getTimezoneOffset() * MINUTE_MS;
-  return strings.library.photoLabel(formatDateTime(clockTimeMs));
+  return strings.library.photoLabel(formatDateTime(getDeviceClockTimeMs(createdAtMs)));
 }
 
 /** Wed 1 May in the current year, and 1 May 2024 in any other. */

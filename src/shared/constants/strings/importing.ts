@@ -118,6 +118,5 @@ export const importingStrings = {
   errors: {
     ...libraryStrings.errors,
     photo_unreadable: 'This file couldn’t be read as a photo.',
-    disk_full: 'Your phone is out of storage. Free up some space and try again.',
   },
 };
