@@ -1,8 +1,9 @@
 """Reads listings as trip cards."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import Row, bindparam, exists, select
 from sqlalchemy.orm import Session, load_only
 
 from waypost.explore.models import SavedTrip, TripListing, TripSearchTerm
@@ -24,14 +25,19 @@ _IS_SAVED = exists().where(
     SavedTrip.user_id == bindparam("viewer_id"), SavedTrip.trip_id == Trip.id
 )
 _CARD_QUERY = (
-    select(Trip, TripListing, User, _IS_SAVED)
+    select(
+        Trip.share_slug,
+        Trip.title,
+        Trip.summary,
+        Trip.save_count,
+        TripListing.__table__,
+        User,
+        _IS_SAVED.label("is_saved"),
+    )
     .join_from(Trip, TripListing)
     .join_from(Trip, User)
     .where(Trip.id.in_(bindparam("trip_ids")), IS_SHARED, (Trip.visibility == "public") | _IS_SAVED)
-    .options(
-        load_only(Trip.share_slug, Trip.title, Trip.summary, Trip.save_count),
-        load_only(User.display_name, User.handle, User.avatar_media_key),
-    )
+    .options(load_only(User.display_name, User.handle, User.avatar_media_key))
 )
 
 
@@ -51,33 +57,33 @@ def load_trip_cards(
 ) -> list[TripCard]:
     """Returns the cards of `trip_ids` in order: of public trips, and of saved unlisted ones."""
     rows = session.execute(_CARD_QUERY, {"trip_ids": trip_ids, "viewer_id": viewer_id})
-    cards_by_trip_id = {row.Trip.id: _build_card(*row) for row in rows}
+    cards_by_trip_id = {row.trip_id: _build_card(row) for row in rows}
     return [cards_by_trip_id[trip_id] for trip_id in trip_ids if trip_id in cards_by_trip_id]
 
 
-def _build_card(trip: Trip, listing: TripListing, author: User, is_saved: bool) -> TripCard:
+def _build_card(row: Row[*tuple[Any, ...]]) -> TripCard:
     return TripCard(
-        share_slug=trip.share_slug,
-        title=trip.title,
-        summary=trip.summary,
-        author=AuthorOutput.model_validate(author),
-        start_date=listing.start_date,
-        end_date=listing.end_date,
-        day_count=listing.day_count,
-        spot_count=listing.spot_count,
-        city_count=listing.city_count,
-        places=listing.places,
+        share_slug=row.share_slug,
+        title=row.title,
+        summary=row.summary,
+        author=AuthorOutput.model_validate(row.User),
+        start_date=row.start_date,
+        end_date=row.end_date,
+        day_count=row.day_count,
+        spot_count=row.spot_count,
+        city_count=row.city_count,
+        places=row.places,
         countries=[
-            CardCountry(code=code, name=get_country_name(code)) for code in listing.country_codes
+            CardCountry(code=code, name=get_country_name(code)) for code in row.country_codes
         ],
         photos=[
             CardPhoto(
-                url=build_photo_url(trip.share_slug, photo["media_key"]),
+                url=build_photo_url(row.share_slug, photo["media_key"]),
                 width=photo["width"],
                 height=photo["height"],
             )
-            for photo in listing.photos
+            for photo in row.photos
         ],
-        save_count=trip.save_count,
-        is_saved=is_saved,
+        save_count=row.save_count,
+        is_saved=row.is_saved,
     )

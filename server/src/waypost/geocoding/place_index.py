@@ -9,6 +9,7 @@ from functools import cache
 from importlib.metadata import distribution
 from typing import Any, NamedTuple
 
+import numpy as np
 from scipy.spatial import KDTree
 
 from waypost.geometry import EARTH_RADIUS_KM
@@ -30,10 +31,18 @@ class PlaceIndex:
     def __init__(self, places: list[Place]) -> None:
         self._places = places
         self._tree = KDTree([_convert_to_cartesian(place.lat, place.lon) for place in places])
+        self._populations = np.array([place.population for place in places])
 
-    def find_within_radius(self, lat: float, lon: float, radius_km: float) -> list[Place]:
-        indexes = self._tree.query_ball_point(_convert_to_cartesian(lat, lon), radius_km)
-        return [self._places[index] for index in indexes]
+    def find_within_radius(
+        self, lat: float, lon: float, radius_km: float, min_population: float = 0
+    ) -> dict[Place, float]:
+        """Returns the distance in kilometres to each place of at least `min_population`."""
+        center = _convert_to_cartesian(lat, lon)
+        indexes = np.array(self._tree.query_ball_point(center, radius_km), dtype=int)
+        indexes = indexes[self._populations[indexes] >= min_population]
+        distances_km = np.linalg.norm(self._tree.data[indexes] - center, axis=1)
+        places = [self._places[index] for index in indexes.tolist()]
+        return dict(zip(places, distances_km.tolist(), strict=True))
 
     def find_nearest(self, lat: float, lon: float, radius_km: float) -> Place | None:
         distance_km, index = self._tree.query(_convert_to_cartesian(lat, lon))

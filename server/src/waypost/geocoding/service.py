@@ -84,16 +84,11 @@ def _choose_city(lat: float, lon: float, nearest: Place) -> Place | None:
 def _find_candidates(lat: float, lon: float, country_code: str) -> dict[Place, float]:
     """Returns the distance in kilometres to each place that is near enough for its size."""
     index = load_place_indexes()[country_code]
-    large_cities = [
-        place
-        for place in index.find_within_radius(lat, lon, CITY_SEARCH_RADIUS_KM)
-        if place.population >= LARGE_CITY_POPULATION
-    ]
-    distances_km = {}
-    for place in index.find_within_radius(lat, lon, MIN_CANDIDATE_RADIUS_KM) + large_cities:
-        distance_km = get_distance_km(lat, lon, place.lat, place.lon)
-        if distance_km <= max(MIN_CANDIDATE_RADIUS_KM, _get_urban_radius_km(place)):
-            distances_km[place] = distance_km
+    distances_km = index.find_within_radius(lat, lon, MIN_CANDIDATE_RADIUS_KM)
+    large_cities = index.find_within_radius(lat, lon, CITY_SEARCH_RADIUS_KM, LARGE_CITY_POPULATION)
+    for city, distance_km in large_cities.items():
+        if distance_km <= _get_urban_radius_km(city):
+            distances_km[city] = distance_km
     return distances_km
 
 

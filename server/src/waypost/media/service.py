@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from waypost.errors import ApiError
@@ -10,11 +10,14 @@ from waypost.media.storage import get_photo_path, write_object
 from waypost.settings import get_settings
 from waypost.users.locking import lock_user
 
+_STORED_KEYS = select(Media.key).where(
+    Media.owner_id == bindparam("owner_id"), Media.key == any_(bindparam("keys", type_=ARRAY(Uuid)))
+)
+
 
 def find_stored_keys(session: Session, owner_id: UUID, keys: set[UUID]) -> set[UUID]:
     """Returns the subset of `keys` that `owner_id` has uploaded."""
-    query = select(Media.key).where(Media.owner_id == owner_id, Media.key.in_(keys))
-    return set(session.scalars(query))
+    return set(session.scalars(_STORED_KEYS, {"owner_id": owner_id, "keys": list(keys)}))
 
 
 def store_photo(session: Session, owner_id: UUID, key: UUID, data: bytes) -> None:

@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Path
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from waypost.errors import NotFoundError
@@ -13,6 +13,9 @@ from waypost.trips.models import Trip
 from waypost.users.models import User
 
 IS_SHARED = (Trip.visibility != "private") & Trip.unpublished_at.is_(None)
+_SHARED_TRIP_BY_SLUG = (
+    select(Trip, User).join(User).where(Trip.share_slug == bindparam("share_slug"), IS_SHARED)
+)
 
 ShareSlugPath = Annotated[str, Path(alias="shareSlug", pattern=TEXT_PATTERN)]
 
@@ -26,8 +29,7 @@ def get_own_trip(session: Session, owner_id: UUID, trip_id: UUID) -> Trip:
 
 def get_shared_trip(session: Session, share_slug: str) -> tuple[Trip, User]:
     """Returns the trip that readers may open at `share_slug`, and its owner."""
-    query = select(Trip, User).join(User).where(Trip.share_slug == share_slug, IS_SHARED)
-    row = session.execute(query).first()
+    row = session.execute(_SHARED_TRIP_BY_SLUG, {"share_slug": share_slug}).first()
     if row is None:
         raise NotFoundError("trip")
     trip, owner = row
