@@ -55,6 +55,10 @@ def _decode_and_strip(data: bytes) -> bytes:
 
 
 def resize_photo(data: bytes, max_edge_px: int) -> bytes:
+    return _decoder_pool.submit(_decode_and_resize, data, max_edge_px).result()
+
+
+def _decode_and_resize(data: bytes, max_edge_px: int) -> bytes:
     image = Image.open(BytesIO(data))
     # Image.thumbnail would round the short edge of a very thin photo to 0.
     scale = min(1, max_edge_px / max(image.size))

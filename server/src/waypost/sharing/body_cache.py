@@ -11,7 +11,7 @@ from fastapi import Request, Response
 
 from waypost.revalidation import build_revalidated_response
 
-MAX_CACHE_BYTES = 32 * 1024**2
+MAX_CACHE_BYTES = 16 * 1024**2
 GZIP_LEVEL = 3
 
 
