@@ -5,21 +5,16 @@ import {
   signInByEmail,
   signOut,
 } from '@dev/jest/accountFlows';
-import { fillField, press, renderApp, screen } from '@dev/jest/renderApp';
+import { press, renderApp, screen } from '@dev/jest/renderApp';
+import {
+  completeProfileSetup,
+  pressPasskeyOption,
+  findIdleEmailButton,
+} from '@dev/jest/signInScreens';
 import { createPhone, createSignedInPhone, testServer } from '@dev/jest/testPhone';
 import { createDeferred } from '@dev/testing/createDeferred';
-import { createServerTrip } from '@dev/testing/serverTrips';
 import { generateEmail, readSignInCode, signInTestAccount } from '@dev/testing/testAccount';
 import { router } from 'expo-router';
-
-import { redirectSystemPath } from '@/app/+native-intent';
-
-afterEach(() => jest.spyOn(Date, 'now').mockRestore());
-
-async function completeProfileSetup() {
-  await fillField('Display name', 'Ana');
-  await press('Continue');
-}
 
 async function signOutFromMyTrips() {
   await screen.findByText('No trips yet');
@@ -27,14 +22,7 @@ async function signOutFromMyTrips() {
   await signOut();
 }
 
-async function pressPasskeyOption(name) {
-  await press('Use a passkey');
-  await press(name);
-}
-
-function findIdleEmailButton() {
-  return screen.findByRole('button', { name: 'Continue with e-mail', disabled: false });
-}
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());
 
 describe('e-mail', () => {
   async function openCodeScreen() {
@@ -237,110 +225,4 @@ test('offers the providers if an expired session closes while they load', async 
   await screen.findByText(/Please sign in again/);
 
   expect(await screen.findByText('Continue with Facebook')).toBeOnTheScreen();
-});
-
-describe('a trip link', () => {
-  async function createTripLink() {
-    const author = await signInTestAccount(testServer);
-    const trip = await createServerTrip(author, {
-      title: 'Linked Trip',
-      visibility: 'unlisted',
-      spots: [{}],
-    });
-    return `/t/${trip.shareSlug}`;
-  }
-
-  test('that starts the app opens after sign-in and Profile setup', async () => {
-    renderApp(createPhone(), await createTripLink());
-
-    await signInByEmail(generateEmail());
-    await completeProfileSetup();
-
-    expect(await screen.findAllByText('Linked Trip')).not.toHaveLength(0);
-  });
-
-  test('that arrives on the Sign in screen opens after sign-in', async () => {
-    const link = await createTripLink();
-    const { email } = await signInTestAccount(testServer);
-    renderApp(createPhone());
-    await findIdleEmailButton();
-
-    router.navigate(redirectSystemPath({ path: link }));
-    await signInByEmail(email);
-
-    expect(await screen.findAllByText('Linked Trip')).not.toHaveLength(0);
-  });
-
-  test('does not open again after the next sign-in', async () => {
-    const link = await createTripLink();
-    const { email } = await signInTestAccount(testServer);
-    renderApp(createPhone(), link);
-    await signInByEmail(email);
-    await screen.findAllByText('Linked Trip');
-    router.push('/settings');
-    await signOut();
-
-    await signInByEmail(email);
-
-    expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
-  });
-});
-
-describe('Sign-in methods', () => {
-  async function openMethodsScreen() {
-    const { phone, account } = await createSignedInPhone();
-    phone.facebookLogin.grant = { userId: crypto.randomUUID(), name: 'Ana Costa' };
-    renderApp(phone, '/settings/sign-in-methods');
-    await screen.findByText(account.email);
-    return { account };
-  }
-
-  test('offers no removal of the only method', async () => {
-    await openMethodsScreen();
-
-    expect(screen.queryByRole('button', { name: /^Remove/ })).toBeNull();
-  });
-
-  test('adds an e-mail address', async () => {
-    const email = generateEmail();
-    await openMethodsScreen();
-
-    await press('Add an e-mail address');
-    await enterCode(await requestCode(email));
-
-    expect(await screen.findByText(email)).toBeOnTheScreen();
-  });
-
-  test('refuses the address of another account', async () => {
-    const { email } = await signInTestAccount(testServer);
-    await openMethodsScreen();
-
-    await press('Add an e-mail address');
-    await enterCode(await requestCode(email));
-
-    expect(await screen.findByText(/already opens another Waypost account/)).toBeOnTheScreen();
-  });
-
-  test('adds a passkey that opens the same account', async () => {
-    await openMethodsScreen();
-    await press('Add a passkey');
-    await screen.findByText('Passkey');
-    router.push('/settings');
-    await signOut();
-
-    await pressPasskeyOption('Sign in with my passkey');
-
-    expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
-  });
-
-  test('removes the address once Facebook is connected', async () => {
-    const { account } = await openMethodsScreen();
-    await press('Connect Facebook');
-
-    await press(`Remove E-mail, ${account.email}`);
-    await press('Remove');
-
-    await screen.findByText('Ana Costa');
-    expect(screen.queryByText(account.email)).toBeNull();
-  });
 });

@@ -1,40 +1,19 @@
+import {
+  LISBON,
+  ALFAMA,
+  PORTO,
+  PORTUGAL_SPOTS,
+  createTripOnPhone,
+  openMap,
+  getMarkerLabels,
+} from '@dev/jest/mapScreen';
 import { press, renderApp, screen } from '@dev/jest/renderApp';
-import { createSignedInPhone } from '@dev/jest/testPhone';
 import { HONOLULU, TOKYO } from '@dev/testing/positions';
-import { createServerTrip } from '@dev/testing/serverTrips';
-import { act, fireEvent, waitFor } from 'expo-router/testing-library';
+import { act, waitFor } from 'expo-router/testing-library';
 
-const LISBON = { lat: 38.7139, lon: -9.1394, description: 'Tram 28' };
-const ALFAMA = { lat: 38.7118, lon: -9.13, description: 'Fado night' };
-const PORTO = { lat: 41.1496, lon: -8.611, takenAt: '2024-05-02T09:00:00Z' };
 const NO_LOCATION = {};
-const PORTUGAL_SPOTS = [LISBON, ALFAMA, PORTO];
-
-async function createTripOnPhone(spots) {
-  const { phone, account } = await createSignedInPhone();
-  const trip = await createServerTrip(account, { spots });
-  return { phone, trip, mapUrl: `/trips/${trip.id}?view=map` };
-}
-
-async function openMap(spots = PORTUGAL_SPOTS) {
-  const { phone, trip, mapUrl } = await createTripOnPhone(spots);
-  renderApp(phone, mapUrl);
-  await waitFor(() => phone.maps.getView());
-  return { phone, trip };
-}
-
-async function openReplay() {
-  const map = await openMap();
-  await press('Replay the route');
-  return map;
-}
-
 function moveCamera(phone, center, zoom) {
   act(() => phone.maps.getView().onCameraChange({ center, zoom }));
-}
-
-function getMarkerLabels(phone) {
-  return phone.maps.getView().markers.map((marker) => marker.accessibilityLabel);
 }
 
 function expectCameraAt(phone, { lat, lon }) {
@@ -199,57 +178,6 @@ describe('day chips', () => {
     await openMap([...PORTUGAL_SPOTS, { takenAt: '2024-05-03T09:00:00Z' }]);
 
     expect(screen.queryByRole('button', { name: 'Day 3' })).toBeNull();
-  });
-});
-
-describe('replay', () => {
-  function scrubTo(stopNumber) {
-    fireEvent(screen.getByLabelText('Position on the route'), 'valueChange', stopNumber);
-  }
-
-  test('it plays to the last stop by itself', async () => {
-    await openReplay();
-
-    await screen.findByRole('button', { name: 'Replay again' });
-
-    expect(screen.getByText('3 of 3')).toBeVisible();
-  });
-
-  test('the scrubber shows the day and place of a stop', async () => {
-    await openReplay();
-
-    scrubTo(3);
-
-    expect(screen.getByText(/^Day 2 – Thu,? 2 May · 10:00$/)).toBeVisible();
-    expect(screen.getByText('Porto, Portugal')).toBeVisible();
-  });
-
-  test('the marker moves to the next stop', async () => {
-    const { phone } = await openReplay();
-    scrubTo(2);
-
-    await press('Next stop');
-
-    await waitFor(() =>
-      expect(phone.maps.getView().markers[0].position.lat).toBeCloseTo(PORTO.lat),
-    );
-  });
-
-  test('the photo opens its spot', async () => {
-    const { trip } = await openReplay();
-    scrubTo(2);
-
-    await press('Fado night');
-
-    expect(screen).toHavePathname(`/trips/${trip.id}/spots/${trip.spots[1].id}`);
-  });
-
-  test('closing it restores the markers', async () => {
-    const { phone } = await openReplay();
-
-    await press('Close replay');
-
-    expect(getMarkerLabels(phone)).toHaveLength(2);
   });
 });
 
